@@ -1,0 +1,5 @@
+export * from './colour';
+export * from './gradients';
+export * from './moods';
+export * from './random';
+export * from './svg';
