@@ -1,8 +1,7 @@
 import {
   alpha,
+  BLACK,
   black,
-  boxes,
-  clipped,
   darken,
   glow,
   horizontal,
@@ -28,14 +27,26 @@ const BACK_EDGE = 540;
 /** Keeps a 540-high subject inside the widest crop that the app makes. */
 const BASELINE = 660;
 
+interface Arrangement {
+  subject: Art;
+  /** Props set a little behind the subject. */
+  left?: Art;
+  right?: Art;
+}
+
+function standing(art: Art, shadowRadius: number): Art {
+  if (!art) return false;
+  return [reflection(6, 0.2, art), glow(0, 6, shadowRadius, BLACK, 0.6, 0.15), art];
+}
+
 /** Stands a subject on a polished counter, in a pool of light, with the back bar dim behind it. */
 export function onBarTop(
-  subject: Art,
+  { subject, left, right }: Arrangement,
   { shadow, wall, light, accent }: Mood,
   random: Random,
 ): string {
   const wood = mix('#7A3C1A', wall, 0.2);
-  const standing = place(WIDTH / 2, BASELINE, 1, subject);
+
   const grain = times(
     16,
     () => `M0 ${random.between(BACK_EDGE + 10, HEIGHT)}q300 ${random.between(-9, 9)} 520 0t520 0`,
@@ -72,9 +83,9 @@ export function onBarTop(
       horizontal(alpha(light, 0.15), alpha(light, 0.8), alpha(light, 0.15)),
     ),
     glow(500, 650, 560, light, 0.6, 0.2),
-    clipped(boxes([[0, BASELINE, WIDTH, HEIGHT]]), reflection(BASELINE + 8, 0.22, standing)),
-    glow(500, BASELINE + 10, 260, shadow, 0.7, 0.15),
-    rect(0, 690, WIDTH, 110, vertical(alpha(shadow, 0), alpha(shadow, 0.75))),
-    standing,
+    place(200, BASELINE - 44, 1, standing(left, 130)),
+    place(800, BASELINE - 44, 1, standing(right, 130)),
+    place(WIDTH / 2, BASELINE, 1, standing(subject, 260)),
+    rect(0, 690, WIDTH, 110, vertical(alpha(shadow, 0), alpha(shadow, 0.8))),
   ]);
 }

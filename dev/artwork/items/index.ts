@@ -1,7 +1,5 @@
 import {
-  BLACK,
   BRASS,
-  glow,
   moods,
   place,
   seededRandom,
@@ -21,24 +19,23 @@ import { fries, nachos, olives } from './snacks';
 interface StillLife {
   mood: MoodName;
   draw: (random: Random) => Art;
+  left?: Art;
+  right?: Art;
 }
 
-/** A drink with something set a little behind it on either side. */
 function served(name: DrinkName, mood: MoodName, left?: Art, right?: Art): StillLife {
-  const beside = (x: number, prop: Art): Art =>
-    prop && place(x, -44, 1, [glow(0, 2, 130, BLACK, 0.55, 0.16), prop]);
-  return { mood, draw: () => [beside(-300, left), beside(300, right), drink(recipes[name])] };
+  return { mood, left, right, draw: () => drink(recipes[name]) };
 }
 
 function wine(colour: string, foil: string): Art {
-  return place(0, 0, 2.3, wineBottle(colour, foil));
+  return place(0, 0, 2.4, wineBottle(colour, foil));
 }
 
 const stillLifes = {
   negroni: served('negroni', 'teal', cutFruit('orange'), jigger()),
   'old-fashioned': served('old-fashioned', 'emerald', jigger(), candle()),
   'dry-martini': served('dry-martini', 'sapphire', shaker()),
-  'espresso-martini': served('espresso-martini', 'amber', candle(), jigger()),
+  'espresso-martini': served('espresso-martini', 'teal', candle(), jigger()),
   margarita: served('margarita', 'ruby', cutFruit('lime')),
   mojito: served('mojito', 'teal', undefined, cutFruit('lime')),
   spritz: served('spritz', 'sapphire', cutFruit('orange')),
@@ -46,7 +43,7 @@ const stillLifes = {
   'whisky-sour': served('whisky-sour', 'ruby', candle(), cutFruit('lemon')),
   cosmopolitan: served('cosmopolitan', 'violet', shaker(), candle()),
   'mai-tai': served('mai-tai', 'emerald', cutFruit('lime')),
-  'blue-hour': served('blue-hour', 'sapphire', candle(), cutFruit('lemon')),
+  'blue-hour': served('blue-hour', 'amber', candle(), cutFruit('lemon')),
   lager: served('lager', 'sapphire', undefined, peanuts()),
   'pale-ale': served('pale-ale', 'emerald', peanuts()),
   stout: served('stout', 'amber', candle(), peanuts()),
@@ -71,7 +68,7 @@ const stillLifes = {
 export type ItemPictureName = keyof typeof stillLifes;
 
 export function itemSvg(name: ItemPictureName): string {
-  const { mood, draw }: StillLife = stillLifes[name];
+  const { mood, draw, left, right }: StillLife = stillLifes[name];
   const random = seededRandom(name);
-  return onBarTop(draw(random), moods[mood], random);
+  return onBarTop({ subject: draw(random), left, right }, moods[mood], random);
 }

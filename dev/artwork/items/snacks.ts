@@ -130,8 +130,8 @@ export function nachos(random: Random): Art {
     'M-130 -250C-90 -320 80 -330 130 -246C150 -200 112 -208 108 -170C104 -140 76 -146 76 -190C50 -220 34 -190 30 -140C26 -108 -6 -112 -6 -156C-14 -210 -50 -206 -60 -176C-72 -150 -96 -160 -94 -200C-110 -216 -146 -210 -130 -250Z';
   let topping = 0;
   return [
-    plate(380, '#1F7FA6'),
-    place(0, -70, 1.12, heap(random, [1, 3, 4, 5, 6, 6], [92, 54], chip)),
+    plate(410, '#1F7FA6'),
+    place(0, -92, 1.05, heap(random, [2, 3, 4, 5, 6, 6], [94, 52], chip)),
     place(2, 7, 1, shape(cheese, alpha('#8A3A04', 0.5))),
     shape(cheese, spherical('#FFD23E', '#FB9A12')),
     place(

@@ -111,7 +111,7 @@ function liquid(glass: GlassShape, recipe: Recipe, floor: number): Art {
     recipe.inside,
     shape(
       body,
-      horizontal([0, edge], [0.25, alpha(bottom, 0.16)], [0.65, alpha(top, 0.12)], [1, edge]),
+      horizontal([0, edge], [0.25, alpha(bottom, 0.28)], [0.65, alpha(top, 0.26)], [1, edge]),
     ),
     line(
       `M${-radius} ${-level}a${radius} ${radius * TILT} 0 0 0 ${radius * 2} 0`,

@@ -48,19 +48,6 @@ export function wheel(fruit: Citrus): Art {
   ];
 }
 
-export function peel(fruit: Citrus): Art {
-  const { rind, flesh } = CITRUS[fruit];
-  return [
-    shape('M-14 -104C30 -130 66 -96 50 -56C36 -76 14 -78 -8 -70Z', lighten(flesh, 0.6)),
-    shape(
-      'M8 -112C-60 -90 -46 -20 -26 30C-14 64 -22 92 -36 116C30 96 44 44 26 -6C10 -50 -4 -84 8 -112Z',
-      horizontal(flesh, rind, darken(rind, 0.15)),
-    ),
-    line('M8 -112C-4 -84 10 -50 26 -6C44 44 30 96 -36 116', lighten(flesh, 0.7), 5),
-    line('M-20 -60h0M-14 -30h0M-22 -18h0M0 4h0M-6 30h0M8 44h0M-2 70h0', lighten(flesh, 0.4), 4),
-  ];
-}
-
 export function twist(fruit: Citrus): Art {
   const { rind, flesh } = CITRUS[fruit];
   return [

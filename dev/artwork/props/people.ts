@@ -1,7 +1,9 @@
 // Figures are in profile, facing right, with the hip on the origin. Standing, they reach from -335 to 360.
 import {
+  BRASS,
   circle,
   darken,
+  line,
   mirrored,
   mix,
   place,
@@ -29,7 +31,7 @@ const HAIR = {
   fedora: `${CROP}M-56 -16Q0 -24 62 -22L34 -34L26 -68Q0 -62 -28 -66L-38 -28Z`,
 };
 const JACKET =
-  'M-18 -240C-44 -226 -54 -196 -50 -150C-47 -100 -40 -60 -50 20H42C42 -50 54 -130 46 -180C42 -206 30 -220 16 -230Z';
+  'M-18 -240C-44 -226 -54 -196 -50 -150C-47 -100 -42 -60 -50 8Q-8 4 43 -34C44 -70 54 -130 46 -180C42 -206 30 -220 16 -230Z';
 const BODICE =
   'M-18 -228C-38 -218 -42 -196 -38 -164C-34 -130 -20 -104 -25 -80C-32 -50 -54 -24 -42 20H38C38 -30 26 -64 28 -96C30 -125 52 -144 47 -166C42 -188 26 -208 13 -224Z';
 
@@ -104,7 +106,8 @@ export interface Figure {
 }
 
 export const SKIN_TONES = ['#F0B890', '#CF8C5E', '#9A5C38', '#74422A'] as const;
-const CLOTHES = ['#D2432F', '#E3A22F', '#1F8A80', '#2F55B8', '#EBDDC4', '#8C3A82'];
+const DRESS_COLOURS = ['#E8452F', '#F7B02F', '#F0708A', '#B8409A'];
+const JACKET_COLOURS = ['#1F8A80', '#3A5FB8', '#F2E4CA', '#B8683A'];
 
 function limb(
   [fromX, fromY]: Point,
@@ -140,7 +143,7 @@ function body(
   const [elbow, hand]: readonly [Point, Point] = ARMS[arms];
   const girth = dress ? 0.76 : 1;
   const sleeve = paint(dress ? skin : darken(clothes, 0.18));
-  const trousers = darken(clothes, 0.6);
+  const trousers = mix(clothes, '#1E1C38', 0.82);
   return [
     LEGS[legs].map(([knee, ankle]: readonly [Point, Point]) => [
       limb(knee, ankle, 26 * girth, dress ? 10 : 17, paint(dress ? skin : trousers)),
@@ -150,7 +153,11 @@ function body(
     place(4, -285, 1, shape(HEAD, paint(skin))),
     shape(dress ? BODICE : JACKET, paint(clothes)),
     !dress && shape('M8 -236L20 -232Q48 -200 47 -140Z', paint('#FFF4E0')),
-    place(4, -285, 1, shape(HAIR[hair], paint('#26131A'))),
+    place(4, -285, 1, [
+      line('M18 -8q4 3 9 0M24 20q4 3 9 2', paint(darken(skin, 0.6)), 2),
+      shape(HAIR[hair], paint('#26131A')),
+      dress && circle(0, 14, 4, paint(BRASS)),
+    ]),
     circle(...hand, 15 * girth, paint(skin)),
     limb([-4, -196], elbow, 24 * girth, 18 * girth, sleeve),
     limb(
@@ -204,7 +211,7 @@ export function guest(
         dress ? (['bun', 'bob', 'long', 'curls'] as const) : (['short', 'short', 'curls'] as const),
       ),
       skin: random.pick(SKIN_TONES),
-      clothes: random.pick(CLOTHES),
+      clothes: random.pick(dress ? DRESS_COLOURS : JACKET_COLOURS),
       arms: random.pick(['toast', 'hold'] as const),
       holding: heldDrink(
         random.pick(['red-wine', 'cosmopolitan', 'white-wine', 'dry-martini'] as const),

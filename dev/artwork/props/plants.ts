@@ -38,14 +38,14 @@ export function foliage(
 
 /** A palm leaf arching to the right from the origin, 420 long. */
 export function frond(colour: string): Art {
-  const blades = times(20, (index) => {
-    const part = (index + 1) / 20;
+  const blades = times(15, (index) => {
+    const part = (index + 1) / 15;
     const root = `M${420 * part} ${-240 * part + 300 * part ** 2}`;
     const length = 40 + 85 * Math.sin(part * 2.8);
     return [1, -0.7]
       .map((side) => {
         const [tipX, tipY] = [length * (side > 0 ? 0.3 : 0.5 + part), length * (side + part * 0.4)];
-        return `${root}q${tipX * 0.8} ${tipY * 0.3} ${tipX} ${tipY}q${-tipX * 0.8} ${-tipY * 0.4} ${-tipX - 19} ${-tipY}Z`;
+        return `${root}q${tipX * 0.8} ${tipY * 0.3} ${tipX} ${tipY}q${-tipX * 0.7} ${-tipY * 0.45} ${-tipX - 10} ${-tipY}Z`;
       })
       .join('');
   });

@@ -9,7 +9,6 @@ import {
   mint,
   olive,
   parasol,
-  peel,
   pineappleWedge,
   rosemary,
   saltRim,
@@ -29,7 +28,7 @@ export const recipes = {
     glass: 'rocks',
     colours: ['#FF4A1C', '#A50818'],
     headroom: 70,
-    inside: [place(72, -352, 1.4, wheel('orange')), ROCKS_ICE],
+    inside: [place(58, -348, 1.35, wheel('orange')), ROCKS_ICE],
   },
   'old-fashioned': {
     glass: 'rocks',
@@ -38,7 +37,7 @@ export const recipes = {
     inside: [
       place(-14, -184, 2.05, iceCube(), -8),
       place(96, -84, 1.15, cherry()),
-      place(98, -340, 1.3, peel('orange'), 20),
+      place(122, -416, 1.3, twist('orange'), 12),
     ],
   },
   'dry-martini': {
@@ -147,7 +146,7 @@ export const recipes = {
   },
   'blue-hour': {
     glass: 'coupe',
-    colours: ['#2F7BFF', '#1420A0'],
+    colours: ['#1F66FF', '#0A1280'],
     headroom: 30,
     fizzy: true,
     garnish: [

@@ -86,10 +86,10 @@ export function harbour(stage: Stage): Art {
       place(0, 26, 1, shimmer(random, 44, 220, mood.light)),
       lighthouse(mood),
     ]),
-    place(1050, 570, 0.36, sailingBoat(stage)),
-    place(random.between(690, 750), 690, 1.1, sailingBoat(stage)),
+    place(1130, 570, 0.36, sailingBoat(stage)),
+    place(random.between(660, 700), 690, 1.05, sailingBoat(stage)),
     jetty(mood),
-    place(1110, 975, 0.84, bistroTable(random, mood, 0.3)),
+    place(1130, 950, 0.78, bistroTable(random, mood, 0.15)),
     festoon([0, 30], [WIDTH, 10], 100, 14, () => bulb(mood.light)),
   ];
 }

@@ -41,19 +41,19 @@ export function neon({ mood, random, reversed }: Stage): Art {
   const [lettering, glass] = reversed ? ['#2EE6FF', '#FF7A3A'] : ['#FF3DA0', '#2EE6FF'];
   const hung = place(0, 0, 1, sign(lettering, glass), -4);
   const drinker = (dress: boolean, light: string): Art =>
-    guest(random, { ...mood, light }, 'standing', 0.84, { dress });
+    guest(random, { ...mood, light }, 'standing', 0.84, { dress, arms: 'hold' });
   return [
     brickWall(random, darken(mood.wall, 0.42), 860),
     glow(CENTRE, 560, 820, lettering, 0.5, 0.55),
     glow(CENTRE, 260, 460, glass, 0.38),
     place(CENTRE, 490, 1, reversed ? mirrored(hung) : hung),
-    place(40, 880, 1.25, drinker(false, glass)),
+    place(20, 880, 1.25, drinker(false, glass)),
     place(230, 910, 1.25, drinker(true, lettering)),
     place(1390, 900, 1.3, mirrored(drinker(false, lettering))),
     place(1570, 910, 1.2, mirrored(drinker(true, glass))),
     counter(850, 130, darken(mood.wall, 0.55), { ...mood, light: lettering }),
-    place(690, 925, 0.42, servedDrink('cosmopolitan')),
-    place(910, 935, 0.46, servedDrink('blue-hour')),
-    place(1110, 920, 0.36, servedDrink('mojito')),
+    place(660, 915, 0.33, servedDrink('cosmopolitan')),
+    place(840, 925, 0.36, servedDrink('blue-hour')),
+    place(1000, 912, 0.3, servedDrink('mojito')),
   ];
 }

@@ -119,6 +119,6 @@ export function piano(stage: Stage): Art {
     times(13, (index) =>
       place(80 + index * 120, 846 - (index - 6) ** 2 * 0.8, 0.8, bulb(mood.light)),
     ),
-    [250, 1010].map((x) => place(x, 1200, 0.86, bistroTable(random, mood, 0.9))),
+    [330, 1270].map((x) => place(x, 1450, 1.25, bistroTable(random, mood, 0.9))),
   ];
 }

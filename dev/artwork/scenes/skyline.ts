@@ -91,8 +91,8 @@ export function skyline(stage: Stage): Art {
       3,
     ),
     line(`M0 ${ROOF}H${WIDTH}`, mood.light, 4),
-    place(470, 640, 0.88, couple(random, mood, 'standing', 0.42, 160)),
-    place(1160, 950, 1, roundTable(400, '#6A4A48', mood)),
+    place(470, 640, 0.88, couple(random, mood, 'standing', 0.25, 160)),
+    place(1160, 950, 1, roundTable(400, '#D9B08A', mood)),
     place(
       1030,
       930,
@@ -100,9 +100,9 @@ export function skyline(stage: Stage): Art {
       servedDrink(random.pick(['cosmopolitan', 'spritz', 'margarita'] as const)),
     ),
     place(1270, 920, 0.62, servedDrink('champagne')),
-    place(1400, 950, 1, votive()),
+    place(1400, 940, 1, votive()),
     [-88, -60, -30].map((degrees) =>
-      place(-40, 1020, 0.95, frond(mix('#0C3A2C', mood.shadow, 0.6)), degrees),
+      place(-70, 1020, 0.8, frond(mix('#0C3A2C', mood.shadow, 0.6)), degrees),
     ),
     festoon([0, 170], [720, -20], 70, 7, () => bulb(mood.light)),
   ];

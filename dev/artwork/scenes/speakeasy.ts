@@ -22,7 +22,8 @@ import {
   type Art,
   type Mood,
 } from '../drawing';
-import { servedDrink, tiledFloor } from '../props/furniture';
+import { peanuts } from '../props/barware';
+import { tiledFloor } from '../props/furniture';
 import { guest } from '../props/people';
 import { CENTRE, HEIGHT, WIDTH, type Stage } from './stage';
 
@@ -97,7 +98,7 @@ function booth(velvet: string): Art {
         index * 70 - 490,
         560 + (index - 6.5) ** 2 * 1.6,
         72,
-        300,
+        260,
         horizontal(darken(velvet, 0.6), velvet, darken(velvet, 0.5)),
         36,
       ),
@@ -116,8 +117,7 @@ function lampTable({ light }: Mood): Art {
     glow(0, -110, 200, light, 0.8),
     shape('M-26 0L-4 -16V-90H4V-16L26 0Z', darken(BRASS, 0.4)),
     shape('M-50 -84L-26 -150H26L50 -84Z', vertical('#F7A23E', '#FFF4CE')),
-    place(-100, 6, 0.19, servedDrink('old-fashioned')),
-    place(100, 8, 0.2, servedDrink('espresso-martini')),
+    place(-96, 8, 0.3, peanuts()),
   ];
 }
 
@@ -146,7 +146,7 @@ export function speakeasy({ mood, random }: Stage): Art {
       764,
       1.08,
       mirrored(
-        guest(random, mood, 'chair', 0.2, {
+        guest(random, mood, 'chair', 0.06, {
           dress: true,
           hair: 'bob',
           arms: 'toast',

@@ -79,7 +79,7 @@ export function terrace({ mood, random }: Stage): Art {
     glow(CENTRE, 890, 700, light, 0.45, 0.2),
     place(230, 850, 0.6, bistroTable(random, mood, 0.6)),
     place(1380, 856, 0.62, bistroTable(random, mood, 0.6)),
-    place(CENTRE, 985, 1, bistroTable(random, mood, 0.22)),
+    place(CENTRE, 955, 0.92, bistroTable(random, mood, 0.22)),
     festoon([0, 60], [WIDTH, 110], 110, 15, () => bulb(light)),
     festoon([0, 250], [1100, -20], 50, 10, () => bulb(light)),
     place(20, 210, 1, vine(120)),

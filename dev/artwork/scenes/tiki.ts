@@ -81,8 +81,8 @@ function thatch(random: Random): Art {
 export function tiki({ mood, random }: Stage): Art {
   const { sky, shadow } = mood;
   const island = mix(sky[0], sky[1], 0.4);
-  const jungle = [-80, -48, -16].map((degrees, index) =>
-    place(-20, 880, 1.1, frond(mix(index % 2 ? '#2A8A4E' : '#14583A', shadow, 0.3)), degrees),
+  const jungle = [-74, -42, -10].map((degrees, index) =>
+    place(-60, 960, 0.85, frond(mix(index % 2 ? '#2A8A4E' : '#14583A', shadow, 0.3)), degrees),
   );
   return [
     eveningSky(random, mood, HORIZON),
@@ -113,10 +113,12 @@ export function tiki({ mood, random }: Stage): Art {
     times(37, (index) => rect(index * 44, 940, 41, 80, metal('#6A451C'), 8)),
     symmetric(jungle, CENTRE),
     place(860, 885, 0.72, servedDrink('mai-tai')),
-    place(1110, 892, 0.68, [
+    place(1140, 892, 0.68, [
       place(0, -280, 0.45, symmetric([place(0, 0, 1, frond('#3FA85A'), -66)])),
       carving('#1FA396', '#F7E6BC'),
     ]),
-    place(620, 868, 3, blossoms(random, 16, 3, '#FF4F7E')),
+    [560, 650].map((x, index) =>
+      place(x, 850 + index * 16, 3, blossoms(random, 1, 1, index ? '#FF4F7E' : '#FFF0DC')),
+    ),
   ];
 }

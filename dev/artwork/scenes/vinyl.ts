@@ -144,6 +144,6 @@ export function vinyl(stage: Stage): Art {
     counter(760, 200, mix(WALNUT, mood.wall, 0.4), mood),
     [190, 1410].map((x) => place(x, 810, 1, loudspeaker())),
     place(780, 700, 1, turntable(mood)),
-    place(1310, 915, 0.46, servedDrink('old-fashioned')),
+    place(1320, 925, 0.42, servedDrink('old-fashioned')),
   ];
 }

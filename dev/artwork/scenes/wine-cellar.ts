@@ -1,4 +1,5 @@
 import {
+  alpha,
   arch,
   black,
   BRASS,
@@ -41,10 +42,10 @@ function barrelEnd(oak: string): Art {
 
 /** One rib of the vault and its barrels, centred on the vanishing point. */
 function bay({ mood, random }: Stage, gloom: number): Art {
-  const stone = mix(mix('#E8964E', mood.wall, 0.25 + gloom * 0.6), mood.shadow, gloom * 0.8);
+  const stone = mix(mix('#E8964E', mood.wall, 0.25 + gloom * 0.6), mood.shadow, gloom);
   const block = (): Art =>
-    rect(0, -15, 44, 30, mix(stone, mood.light, random.between(0.05, 0.3)), 3);
-  const oak = mix('#C27A38', mood.shadow, gloom * 0.6);
+    rect(0, -15, 44, 30, mix(stone, mood.light, random.between(0.08, 0.34) * (1 - gloom * 0.8)), 3);
+  const oak = mix('#C27A38', mood.shadow, gloom * 0.45);
   return [
     shape(`${arch(0, -270, 270, 190)}H420V-400H-420V190Z`, darken(stone, 0.25)),
     [0, 1].map((course) =>
@@ -53,6 +54,7 @@ function bay({ mood, random }: Stage, gloom: number): Art {
         return place(...polar(degrees, 268 + course * 48), 1, block(), degrees);
       }),
     ),
+    line(arch(0, -270, 270, 190), alpha(mood.light, 0.7 - gloom * 0.5), 5),
     symmetric([
       times(5, (index) => place(268, 34 + index * 34, 1, block())),
       place(272, 140, 0.7, barrelEnd(oak)),
@@ -99,7 +101,7 @@ export function wineCellar(stage: Stage): Art {
     ),
     place(CENTRE, 240, 1, candleWheel(mood)),
     place(770, 730, 0.44, bistroTable(random, mood, 0.7)),
-    place(860, 960, 1, roundTable(620, '#6E3618', mood)),
+    place(860, 960, 1, roundTable(620, '#8E3A22', mood)),
     place(1080, 920, 2.1, wineBottle('#26301C', '#A81C30')),
     place(930, 940, 0.62, servedDrink('red-wine')),
     place(1220, 930, 1.15, candlestick(130)),
