@@ -35,8 +35,8 @@ export function espresso(): Art {
     [-62, 4, 66].map((x) => place(x, -290, 1.15 - Math.abs(x) / 240, steam)),
     times(4, (index) =>
       place(
-        -372 + index * 40,
-        6 + (index % 2) * 22 + index * 5,
+        -410 + index * 34,
+        (index % 2) * 24 + index * 5 - 28,
         1.2,
         coffeeBean(),
         index * 22 - 30,

@@ -103,7 +103,7 @@ export function fries(random: Random): Art {
       line('M-154 -184Q0 -144 154 -184M-135 -60Q0 -26 135 -60', black(0.25), 4),
     ]),
     place(205, 22, 1.15, dip('#D2231A')),
-    place(-150, 24, 1, fry(190), -84),
+    place(-170, 8, 1, fry(190), -84),
   ];
 }
 
@@ -131,7 +131,7 @@ export function nachos(random: Random): Art {
   let topping = 0;
   return [
     plate(410, '#1F7FA6'),
-    place(0, -92, 1.05, heap(random, [2, 3, 4, 5, 6, 6], [94, 52], chip)),
+    place(0, -58, 1.05, heap(random, [2, 3, 4, 5, 6, 6, 5], [92, 46], chip)),
     place(2, 7, 1, shape(cheese, alpha('#8A3A04', 0.5))),
     shape(cheese, spherical('#FFD23E', '#FB9A12')),
     place(
@@ -145,6 +145,6 @@ export function nachos(random: Random): Art {
       spherical(WHITE, '#E5D9C2'),
     ),
     place(8, -322, 0.45, leaf(), 60),
-    place(292, 34, 1, dip('#86B23A')),
+    place(300, 24, 1, dip('#86B23A')),
   ];
 }

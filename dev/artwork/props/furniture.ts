@@ -4,7 +4,9 @@ import {
   black,
   boxes,
   BRASS,
+  circle,
   darken,
+  diagonal,
   ellipse,
   glow,
   lighten,
@@ -15,6 +17,7 @@ import {
   rect,
   ring,
   shape,
+  spherical,
   symmetric,
   through,
   times,
@@ -123,4 +126,15 @@ export function tiledFloor(horizon: number, top: number, dark: string, pale: str
     }),
   );
   return [rect(0, top, 1600, 1000 - top, dark), shape(tiles.flat().join(''), pale)];
+}
+
+export function barrelEnd(oak: string): Art {
+  return [
+    circle(0, 0, 74, darken(oak, 0.7)),
+    ring(0, 0, 67, 67, diagonal(lighten(oak, 0.3), darken(oak, 0.4)), 8),
+    circle(0, 0, 58, spherical(lighten(oak, 0.1), darken(oak, 0.45))),
+    line('M-36 -45V45M-12 -56V56M12 -56V56M36 -45V45', black(0.3), 1.5),
+    ring(0, -12, 18, 14, black(0.35), 2),
+    line('M0 26V44M-7 28H7', BRASS, 5),
+  ];
 }

@@ -107,7 +107,7 @@ export interface Figure {
 
 export const SKIN_TONES = ['#F0B890', '#CF8C5E', '#9A5C38', '#74422A'] as const;
 const DRESS_COLOURS = ['#E8452F', '#F7B02F', '#F0708A', '#B8409A'];
-const JACKET_COLOURS = ['#1F8A80', '#3A5FB8', '#F2E4CA', '#B8683A'];
+const JACKET_COLOURS = ['#1F8A80', '#8E2A3C', '#F2E4CA', '#B8683A'];
 
 function limb(
   [fromX, fromY]: Point,
@@ -147,9 +147,9 @@ function body(
   return [
     LEGS[legs].map(([knee, ankle]: readonly [Point, Point]) => [
       limb(knee, ankle, 26 * girth, dress ? 10 : 17, paint(dress ? skin : trousers)),
-      limb([-4, 4], knee, 41, 27, paint(dress ? clothes : trousers)),
       place(...ankle, girth, shape('M-18 0H14Q30 10 52 14V24H-18Z', paint('#1A1014'))),
     ]),
+    LEGS[legs].map(([knee]) => limb([-4, 4], knee, 41, 27, paint(dress ? clothes : trousers))),
     place(4, -285, 1, shape(HEAD, paint(skin))),
     shape(dress ? BODICE : JACKET, paint(clothes)),
     !dress && shape('M8 -236L20 -232Q48 -200 47 -140Z', paint('#FFF4E0')),

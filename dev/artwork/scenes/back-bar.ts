@@ -2,6 +2,7 @@ import {
   alpha,
   arch,
   BRASS,
+  cycle,
   darken,
   glow,
   line,
@@ -22,7 +23,14 @@ import { guest } from '../props/people';
 import { shaker } from '../props/barware';
 import { CENTRE, HEIGHT, WIDTH, type Stage } from './stage';
 
-function alcove({ mood, random }: Stage): Art {
+const ALCOVE_OUTLINES = [
+  arch(0, 80, 190, 700),
+  'M-190 700V150h40V110H150v40h40V700',
+  'M-190 700V230Q-186 130 -60 120Q-10 112 0 84Q10 112 60 120Q186 130 190 230V700',
+];
+
+function alcove({ variant, mood, random }: Stage): Art {
+  const outline = cycle(ALCOVE_OUTLINES, variant);
   const shelf = (y: number, count: number): Art => [
     rect(-190, y - 90, 380, 90, vertical(white(0), alpha('#FFF6DC', 0.6))),
     place(0, y, 0.54, bottleRow(random, count)),
@@ -30,8 +38,10 @@ function alcove({ mood, random }: Stage): Art {
   ];
   return [
     glow(0, 380, 400, mood.light, 0.45),
+    line(outline, BRASS, 40),
+    line(outline, mood.shadow, 32),
     shape(
-      arch(0, 80, 190, 700),
+      outline,
       vertical(
         mix(mood.wall, mood.light, 0.35),
         mix(mood.light, '#F08A2A', 0.35),
@@ -41,8 +51,6 @@ function alcove({ mood, random }: Stage): Art {
     shelf(290, 7),
     shelf(450, 9),
     shelf(610, 9),
-    line(arch(0, 76, 194, 700), mood.shadow, 14),
-    line(arch(0, 62, 208, 700), BRASS, 4),
   ];
 }
 
@@ -50,7 +58,7 @@ export function backBar(stage: Stage): Art {
   const { mood, random } = stage;
   const sitter = (dress: boolean): Art => [
     stool(mood.accent),
-    guest(random, mood, 'stool', 0.62, { dress }),
+    guest(random, mood, 'stool', 0.45, { dress }),
   ];
   const bartender = guest(random, mood, 'standing', 0.12, {
     dress: false,

@@ -1,11 +1,14 @@
 import {
+  alpha,
   arch,
   black,
   cycle,
   darken,
+  ellipse,
   glow,
   lighten,
   line,
+  metal,
   mix,
   place,
   rect,
@@ -50,8 +53,52 @@ function glasshouse({ mood, random }: Stage): Art {
   ];
 }
 
+function fountain({ mood }: Stage): Art {
+  const stone = metal(mix(mood.light, '#C9C2B8', 0.5));
+  const spray = alpha('#E4F6FF', 0.6);
+  const basin = (y: number, radius: number): Art => [
+    symmetric(
+      [0.45, 0.8, 1].map((reach) =>
+        line(`M${radius * reach} ${y}q${56 * reach} -6 ${66 * reach} 130`, spray, 3),
+      ),
+    ),
+    shape(`M${-radius} ${y}Q0 ${y + radius * 0.7} ${radius} ${y}Z`, stone),
+    ellipse(0, y, radius, radius * 0.08, '#DDF2F4'),
+  ];
+  return [
+    glow(0, -170, 520, mood.light, 0.75, 0.75),
+    rect(-270, -40, 540, 56, stone, 14),
+    ellipse(0, -40, 270, 20, '#BFE4E8'),
+    shape('M-46 -36Q-10 -90 -10 -330H10Q10 -90 46 -36Z', stone),
+    basin(-170, 160),
+    basin(-300, 84),
+    symmetric(
+      [30, 62].map((reach) =>
+        line(`M0 -330Q${reach * 0.6} ${reach - 540} ${reach} -300`, spray, 4),
+      ),
+    ),
+  ];
+}
+
+function gazebo({ mood, random }: Stage): Art {
+  const paint = lighten(mood.light, 0.6);
+  return [
+    glow(0, -150, 460, mood.light, 0.85, 0.7),
+    place(0, -20, 0.4, bistroTable(random, mood, 0.35)),
+    symmetric(
+      line(
+        'M-250 -20V-270M-150 -20V-270M-250 -220Q-200 -290 -150 -220Q-130 -264 0 -266M-250 -100H-150M-217 -100v80M-183 -100v80',
+        paint,
+        9,
+      ),
+    ),
+    shape('M-300 -268Q-90 -320 0 -420Q90 -320 300 -268Z', metal('#2C7A66')),
+    rect(-280, -22, 560, 26, darken(paint, 0.2), 4),
+  ];
+}
+
 export function garden(stage: Stage): Art {
-  const { mood, random } = stage;
+  const { variant, mood, random } = stage;
   const deepGreen = mix('#0B3A28', mood.shadow, 0.5);
   const bush = (radius: number): Art =>
     foliage(random, radius, deepGreen, mix('#4C9A48', mood.light, 0.15), 40);
@@ -77,7 +124,7 @@ export function garden(stage: Stage): Art {
       ),
     ),
     rect(0, LAWN, WIDTH, 310, vertical(mix('#2E6A38', mood.shadow, 0.25), deepGreen)),
-    place(CENTRE, LAWN, 1.05, glasshouse(stage)),
+    place(CENTRE, LAWN, 1.05, cycle([glasshouse, fountain, gazebo], variant)(stage)),
     shape(
       'M720 692H880L1040 1000H560Z',
       vertical(lighten(mood.light, 0.3), mix(mood.light, mood.shadow, 0.65)),

@@ -37,9 +37,9 @@ interface Scene {
 const scenes = {
   'back-bar': { draw: backBar, lighting: ['amber', 'emerald', 'sapphire'], focus: [300, 500] },
   terrace: { draw: terrace, lighting: ['amber', 'sapphire', 'violet'], focus: [800, 800] },
-  neon: { draw: neon, lighting: ['violet', 'sapphire', 'ruby'], focus: [800, 150] },
+  neon: { draw: neon, lighting: ['violet', 'sapphire', 'ruby'], focus: [800, 720] },
   piano: { draw: piano, lighting: ['ruby', 'sapphire', 'emerald'], focus: [1050, 600] },
-  skyline: { draw: skyline, lighting: ['sapphire', 'ruby', 'teal'], focus: [900, 700] },
+  skyline: { draw: skyline, lighting: ['sapphire', 'ruby', 'teal'], focus: [900, 800] },
   'wine-cellar': { draw: wineCellar, lighting: ['amber', 'teal', 'ruby'], focus: [1200, 1000] },
   taproom: { draw: taproom, lighting: ['teal', 'amber', 'emerald'], focus: [1300, 900] },
   tiki: { draw: tiki, lighting: ['ruby', 'teal', 'violet'], focus: [1500, 700] },
@@ -54,14 +54,14 @@ export type SceneName = keyof typeof scenes;
 const VIEWPOINTS = [
   { reversed: false, zoom: 1 },
   { reversed: true, zoom: 1.06 },
-  { reversed: false, zoom: 1.28 },
+  { reversed: false, zoom: 1.2 },
 ];
 
 export function sceneSvg(name: SceneName, variant: number): string {
   const { draw, lighting, focus }: Scene = scenes[name];
   const { reversed, zoom } = cycle(VIEWPOINTS, variant);
   const mood = moods[cycle(lighting, variant)];
-  const art = draw({ mood, reversed, random: seededRandom(`${variant} ${name}`) });
+  const art = draw({ variant, mood, reversed, random: seededRandom(`${variant} ${name}`) });
   const framed = place(focus[0] * (1 - zoom), focus[1] * (1 - zoom), zoom, art);
   // Darker corners draw the eye inwards and give the app's white titles something to sit on.
   const vignette = rect(

@@ -79,8 +79,32 @@ function singer({ mood, random }: Stage): Art {
   ];
 }
 
+function bassist({ mood, random }: Stage): Art {
+  const doubleBass = [
+    symmetric([
+      shape(
+        'M-1 -420C30 -400 92 -390 78 -300Q42 -262 84 -216C140 -110 90 -24 -1 -24Z',
+        horizontal('#C9702A', '#6E2C10'),
+      ),
+      line('M38 -246q-14 20 -2 44t0 40', LACQUER, 5),
+    ]),
+    shape('M-7 -660H7L15 -250H-15ZM-18 -150H18L3 -40V0H-3V-40Z', LACQUER),
+    circle(0, -672, 17, '#8A4018'),
+    line('M-3 -650L-9 -150M3 -650L9 -150M-22 -190H22', mood.light, 2),
+  ];
+  return [
+    place(170, 364, 1, doubleBass, -5),
+    guest(random, mood, 'standing', 0.05, {
+      dress: false,
+      arms: 'toast',
+      clothes: mood.accent,
+      holding: false,
+    }),
+  ];
+}
+
 export function piano(stage: Stage): Art {
-  const { mood, random } = stage;
+  const { variant, mood, random } = stage;
   const beam = vertical(alpha(mood.light, 0.3), alpha(mood.light, 0.05));
   return [
     rect(0, 0, WIDTH, 1000, mood.shadow),
@@ -115,7 +139,9 @@ export function piano(stage: Stage): Art {
       5,
     ),
     place(612, 800, 0.96, grandPiano(mood.light)),
-    place(1290, 520, 0.82, mirrored(singer(stage))),
+    variant === 1
+      ? place(1370, 520, 0.82, mirrored(bassist(stage)))
+      : place(1290, 520, 0.82, mirrored(singer(stage))),
     times(13, (index) =>
       place(80 + index * 120, 846 - (index - 6) ** 2 * 0.8, 0.8, bulb(mood.light)),
     ),

@@ -2,15 +2,19 @@ import {
   alpha,
   black,
   circle,
+  cycle,
   darken,
   glow,
   horizontal,
   lighten,
   line,
+  metal,
   mix,
   place,
   rect,
+  ring,
   shape,
+  spherical,
   times,
   vertical,
   type Art,
@@ -49,7 +53,7 @@ function towers({ mood, random }: Stage, nearness: number, highest: number, lowe
   });
 }
 
-function landmark({ mood, random }: Stage): Art {
+function steppedTower({ mood, random }: Stage): Art {
   const tiers: Box[] = [
     [-18, 190, 36, 50],
     [-38, 232, 76, 60],
@@ -68,15 +72,40 @@ function landmark({ mood, random }: Stage): Art {
   ];
 }
 
+function radioTower({ mood }: Stage): Art {
+  return [
+    glow(0, 300, 240, mood.light, 0.5),
+    shape('M-34 860L-9 230L0 70L9 230L34 860Z', metal(mix(mood.light, mood.sky[1], 0.4))),
+    circle(0, 300, 66, spherical(lighten(mood.light, 0.5), mood.sky[1], mood.sky[0])),
+    rect(-68, 292, 136, 24, mood.sky[0], 8),
+    times(8, (index) => rect(index * 16 - 61, 298, 10, 12, mood.light)),
+  ];
+}
+
+function bigWheel({ mood }: Stage): Art {
+  const spoke = [
+    line('M0 0H210', alpha(mood.light, 0.6), 2),
+    glow(214, 0, 44, mood.accent, 0.7),
+    circle(214, 0, 11, lighten(mood.light, 0.6)),
+  ];
+  return place(70, 450, 1, [
+    glow(0, 0, 340, mood.accent, 0.35),
+    [180, 210].map((radius) => ring(0, 0, radius, radius, mood.light, 4)),
+    times(20, (index) => place(0, 0, 1, spoke, index * 18)),
+    line('M-120 400L0 0L120 400', mood.sky[3], 9),
+    circle(0, 0, 18, mood.accent),
+  ]);
+}
+
 export function skyline(stage: Stage): Art {
-  const { mood, random } = stage;
+  const { variant, mood, random } = stage;
   return [
     rect(0, 0, WIDTH, ROOF, mood.sky[3]),
     eveningSky(random, mood, 640),
-    place(1130, 220, 1, crescentMoon()),
+    place(1200, 270, 1, crescentMoon()),
     towers(stage, 0.1, 430, 580),
     towers(stage, 0.5, 400, 660),
-    place(840, 0, 1, landmark(stage)),
+    place(840, 0, 1, cycle([steppedTower, radioTower, bigWheel], variant)(stage)),
     towers(stage, 0.9, 620, 760),
     rect(0, 690, WIDTH, 170, vertical(alpha(mood.sky[2], 0.3), alpha(mood.sky[1], 0.25))),
     line(times(8, (index) => `M${index * 220 + 30} 690V${ROOF}`).join(''), mood.shadow, 8),
@@ -97,7 +126,7 @@ export function skyline(stage: Stage): Art {
       1030,
       930,
       0.62,
-      servedDrink(random.pick(['cosmopolitan', 'spritz', 'margarita'] as const)),
+      servedDrink(cycle(['cosmopolitan', 'margarita', 'spritz'] as const, variant)),
     ),
     place(1270, 920, 0.62, servedDrink('champagne')),
     place(1400, 940, 1, votive()),

@@ -2,6 +2,8 @@ import {
   alpha,
   BRASS,
   circle,
+  clipped,
+  cycle,
   darken,
   ellipse,
   glow,
@@ -45,6 +47,24 @@ function sunburst({ wall, light }: Mood): Art {
       ),
     ),
     [130, 440, 464].map((radius) => ring(0, 0, radius, radius, BRASS, 6)),
+  ];
+}
+
+function fanScreen({ wall, light }: Mood): Art {
+  const scale = [
+    circle(0, 0, 55, vertical(light, mix(wall, BRASS, 0.3), wall)),
+    ring(0, 0, 55, 55, darken(wall, 0.5), 4),
+  ];
+  const outline = 'M-440 200V-300h70v-70H370v70h70V200Z';
+  return [
+    clipped(
+      outline,
+      times(11, (row) =>
+        times(10, (column) => place(column * 110 - 495 + (row % 2) * 55, row * 50 - 390, 1, scale)),
+      ),
+    ),
+    glow(0, -80, 420, light, 0.6),
+    line(outline, BRASS, 8),
   ];
 }
 
@@ -121,7 +141,7 @@ function lampTable({ light }: Mood): Art {
   ];
 }
 
-export function speakeasy({ mood, random }: Stage): Art {
+export function speakeasy({ variant, mood, random }: Stage): Art {
   return [
     rect(
       0,
@@ -130,7 +150,7 @@ export function speakeasy({ mood, random }: Stage): Art {
       HEIGHT,
       vertical(darken(mood.wall, 0.65), darken(mood.wall, 0.15), mood.shadow),
     ),
-    place(CENTRE, 620, 1, sunburst(mood)),
+    place(CENTRE, 620, 1, cycle([sunburst, fanScreen], variant)(mood)),
     symmetric(place(210, 0, 1, wallPanel(mood)), CENTRE),
     tiledFloor(520, 790, mood.shadow, mix(mood.light, mood.shadow, 0.55)),
     glow(CENTRE, 910, 760, mood.shadow, 0.95, 0.16),

@@ -24,7 +24,7 @@ import {
   type Random,
 } from '../drawing';
 import { peanuts } from '../props/barware';
-import { brickWall, counter, servedDrink } from '../props/furniture';
+import { barrelEnd, brickWall, counter, servedDrink } from '../props/furniture';
 import { domeLamp } from '../props/lights';
 import { CENTRE, type Stage } from './stage';
 
@@ -46,6 +46,14 @@ function kettle(): Art {
     times(7, (tick) => place(0, 540, 1, line('M28 0h7', '#3A2418', 2), 150 + tick * 40)),
     line('M0 540l18 -22', '#C2261E', 4),
   ];
+}
+
+function caskStack(): Art {
+  return times(3, (row) =>
+    (row === 0 ? [0] : [-92, 92]).map((x) =>
+      place(x, row === 0 ? 362 : 340 + row * 182, 1.24, barrelEnd('#C27A38')),
+    ),
+  );
 }
 
 function chalkboard(random: Random): Art {
@@ -81,12 +89,15 @@ function tap(random: Random, colour: string): Art {
   ];
 }
 
-export function taproom({ mood, random }: Stage): Art {
+export function taproom({ variant, mood, random }: Stage): Art {
   const firstColour = Math.floor(random.between(0, HANDLE_COLOURS.length));
   return [
     brickWall(random, mix(mood.wall, '#6A2E1C', 0.2), 820),
     glow(CENTRE, 520, 760, mood.light, 0.55, 0.6),
-    [170, 1430].map((x) => [glow(x, 560, 340, BLACK, 0.7, 1.3), place(x, 0, 1, kettle())]),
+    [170, 1430].map((x) => [
+      glow(x, 560, 340, BLACK, 0.7, 1.3),
+      place(x, 0, 1, cycle([kettle, caskStack], variant)()),
+    ]),
     place(CENTRE, 70, 1, chalkboard(random)),
     [390, 1210].map((x) => place(x, 190, 0.95, domeLamp(mood, darken(mood.accent, 0.3)))),
     counter(790, 160, '#8E4E22', mood),

@@ -1,6 +1,8 @@
 import {
   alpha,
   arch,
+  boxes,
+  cycle,
   glow,
   horizontal,
   line,
@@ -11,6 +13,7 @@ import {
   times,
   vertical,
   type Art,
+  type Box,
   type Mood,
 } from '../drawing';
 import { bistroTable, tiledFloor } from '../props/furniture';
@@ -39,6 +42,42 @@ function cathedral({ sky, light }: Mood): Art {
   ];
 }
 
+function castle({ sky, light }: Mood): Art {
+  const stone = horizontal(mix(light, sky[1], 0.1), mix(light, sky[0], 0.55));
+  const keep = (x: number, merlons: number, height: number): Art => {
+    const width = merlons * 32 - 14;
+    const left = x - width / 2;
+    const battlements = times(merlons, (index): Box => [left + index * 32, -height - 16, 18, 17]);
+    return [
+      shape(boxes([[left, -height, width, height], ...battlements]), stone),
+      shape(arch(x, 30 - height, 10, 72 - height), alpha(sky[0], 0.75)),
+    ];
+  };
+  return [
+    glow(0, -200, 360, light, 0.45),
+    keep(0, 14, 200),
+    keep(-30, 4, 330),
+    keep(-210, 3, 260),
+    keep(190, 3, 280),
+    shape(
+      'M-520 20Q-330 -110 -240 -116Q0 -140 250 -112Q380 -80 540 20Z',
+      mix(sky[0], '#0C3A34', 0.45),
+    ),
+  ];
+}
+
+function viaduct({ sky, light }: Mood): Art {
+  const spans = times(13, (index) => `${arch(index * 124 - 744, -150, 44, 40)}`.replace('M', 'L'));
+  return [
+    glow(0, -100, 700, light, 0.4, 0.3),
+    shape(
+      `M800 40V-184H-800V40${spans.join('')}Z`,
+      vertical(mix(light, sky[0], 0.85), mix(light, sky[0], 0.3)),
+    ),
+    rect(-800, -194, 1600, 12, mix(light, sky[1], 0.2)),
+  ];
+}
+
 function balustrade({ sky, light, shadow }: Mood): Art {
   const stone = mix(mix(sky[0], shadow, 0.4), light, 0.16);
   const baluster = shape('M-12 0C0 30 -32 62 -9 96H9C32 62 0 30 12 0Z', stone);
@@ -49,7 +88,7 @@ function balustrade({ sky, light, shadow }: Mood): Art {
   ];
 }
 
-export function terrace({ mood, random }: Stage): Art {
+export function terrace({ variant, mood, random }: Stage): Art {
   const { sky, shadow, light } = mood;
   const vine = (radius: number): Art => [
     foliage(random, radius, mix('#0C3324', shadow, 0.5), '#4C8A42'),
@@ -60,7 +99,7 @@ export function terrace({ mood, random }: Stage): Art {
     place(470, 290, 0.8, crescentMoon()),
     shape('M0 470Q200 400 420 490T900 520T1300 470T1600 450V800H0Z', mix(sky[1], sky[2], 0.45)),
     shape('M0 560Q300 500 600 570T1200 550T1600 540V800H0Z', mix(sky[0], sky[1], 0.6)),
-    place(CENTRE, 610, 1, cathedral(mood)),
+    place(CENTRE, 610, 1, cycle([cathedral, castle, viaduct], variant)(mood)),
     [660, 790].map((y, row) =>
       times(22 - row * 6, (index) =>
         place(

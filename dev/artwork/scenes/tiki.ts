@@ -9,6 +9,7 @@ import {
   lighten,
   line,
   metal,
+  mirrored,
   mix,
   place,
   rect,
@@ -23,7 +24,7 @@ import { counter, servedDrink } from '../props/furniture';
 import { festoon, flame, paperLantern } from '../props/lights';
 import { eveningSky, shimmer, water } from '../props/outdoors';
 import { blossoms, frond, palmTree } from '../props/plants';
-import { CENTRE, WIDTH, type Stage } from './stage';
+import { CENTRE, type Stage } from './stage';
 
 const HORIZON = 600;
 
@@ -78,7 +79,7 @@ function thatch(random: Random): Art {
   );
 }
 
-export function tiki({ mood, random }: Stage): Art {
+export function tiki({ variant, mood, random }: Stage): Art {
   const { sky, shadow } = mood;
   const island = mix(sky[0], sky[1], 0.4);
   const jungle = [-74, -42, -10].map((degrees, index) =>
@@ -88,10 +89,15 @@ export function tiki({ mood, random }: Stage): Art {
     eveningSky(random, mood, HORIZON),
     glow(690, 500, 440, sky[3], 0.9),
     circle(690, 490, 140, vertical('#FFF8D8', sky[3])),
-    shape(
-      'M760 602Q960 540 1050 390L1084 400L1116 386Q1220 540 1500 602Z',
-      vertical(island, mix(island, sky[2], 0.35)),
-    ),
+    variant === 1
+      ? place(1180, 760, 0.8, [
+          ellipse(60, 10, 200, 30, darken(island, 0.4)),
+          mirrored(palmTree(darken(island, 0.4))),
+        ])
+      : shape(
+          'M760 602Q960 540 1050 390L1084 400L1116 386Q1220 540 1500 602Z',
+          vertical(island, mix(island, sky[2], 0.35)),
+        ),
     water(random, mood, HORIZON),
     place(690, HORIZON, 1, shimmer(random, 140, 220, '#FFF0C0')),
     shape('M0 690V620Q300 590 560 690Z', darken(island, 0.4)),
@@ -112,7 +118,7 @@ export function tiki({ mood, random }: Stage): Art {
     counter(820, 110, '#9A5A26', mood),
     times(37, (index) => rect(index * 44, 940, 41, 80, metal('#6A451C'), 8)),
     symmetric(jungle, CENTRE),
-    place(860, 885, 0.72, servedDrink('mai-tai')),
+    place(860, 885, 0.72, servedDrink(cycle(['mai-tai', 'margarita', 'mojito'] as const, variant))),
     place(1140, 892, 0.68, [
       place(0, -280, 0.45, symmetric([place(0, 0, 1, frond('#3FA85A'), -66)])),
       carving('#1FA396', '#F7E6BC'),

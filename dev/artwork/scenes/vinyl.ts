@@ -97,7 +97,7 @@ function loudspeaker(): Art {
   ];
 }
 
-function turntable({ light, accent }: Mood): Art {
+function turntable({ light, accent }: Mood, deck: string): Art {
   const record = [
     circle(0, 0, 290, '#0E0B10'),
     [20, 200].map((degrees) =>
@@ -118,7 +118,7 @@ function turntable({ light, accent }: Mood): Art {
   ];
   return [
     glow(0, 200, 600, BLACK, 0.9, 0.12),
-    shape('M-350 -150H350L430 140H-430Z', vertical('#A89C8E', '#F0E2C8')),
+    shape('M-350 -150H350L430 140H-430Z', vertical(darken(deck, 0.3), deck)),
     rect(-430, 138, 860, 62, vertical(lighten(WALNUT, 0.1), darken(WALNUT, 0.45)), 6),
     ellipse(-50, 14, 304, 118, black(0.35)),
     ellipse(-50, 0, 296, 118, metal('#C4C8D0')),
@@ -135,7 +135,7 @@ function turntable({ light, accent }: Mood): Art {
 }
 
 export function vinyl(stage: Stage): Art {
-  const { mood } = stage;
+  const { variant, mood } = stage;
   return [
     rect(0, 0, WIDTH, HEIGHT, darken(WALNUT, 0.6)),
     recordWall(stage),
@@ -143,7 +143,12 @@ export function vinyl(stage: Stage): Art {
     [470, 1130].map((x) => place(x, 240, 1.1, globeLamp(mood))),
     counter(760, 200, mix(WALNUT, mood.wall, 0.4), mood),
     [190, 1410].map((x) => place(x, 810, 1, loudspeaker())),
-    place(780, 700, 1, turntable(mood)),
-    place(1320, 925, 0.42, servedDrink('old-fashioned')),
+    place(780, 700, 1, turntable(mood, cycle(['#F0E2C8', '#4CC2B4', '#E8573A'], variant))),
+    place(
+      1320,
+      925,
+      0.42,
+      servedDrink(cycle(['old-fashioned', 'lager', 'negroni'] as const, variant)),
+    ),
   ];
 }

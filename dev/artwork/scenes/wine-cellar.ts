@@ -1,13 +1,11 @@
 import {
   alpha,
   arch,
-  black,
   BRASS,
   circle,
+  cycle,
   darken,
-  diagonal,
   glow,
-  lighten,
   line,
   mix,
   place,
@@ -15,7 +13,6 @@ import {
   rect,
   ring,
   shape,
-  spherical,
   symmetric,
   times,
   type Art,
@@ -23,22 +20,16 @@ import {
 } from '../drawing';
 import { wineBottle } from '../props/bottles';
 import { cheeseBoard } from '../props/cheese-board';
-import { bistroTable, roundTable, servedDrink, tiledFloor } from '../props/furniture';
+import { barrelEnd, bistroTable, roundTable, servedDrink, tiledFloor } from '../props/furniture';
 import { candlestick } from '../props/lights';
 import { CENTRE, HEIGHT, WIDTH, type Stage } from './stage';
 
 const EYE_LEVEL = 500;
-
-function barrelEnd(oak: string): Art {
-  return [
-    circle(0, 0, 74, darken(oak, 0.7)),
-    ring(0, 0, 67, 67, diagonal(lighten(oak, 0.3), darken(oak, 0.4)), 8),
-    circle(0, 0, 58, spherical(lighten(oak, 0.1), darken(oak, 0.45))),
-    line('M-36 -45V45M-12 -56V56M12 -56V56M36 -45V45', black(0.3), 1.5),
-    ring(0, -12, 18, 14, black(0.35), 2),
-    line('M0 26V44M-7 28H7', BRASS, 5),
-  ];
-}
+const WINES = [
+  { name: 'red-wine', bottle: '#26301C' },
+  { name: 'white-wine', bottle: '#8A9A34' },
+  { name: 'rose', bottle: '#F2908C' },
+] as const;
 
 /** One rib of the vault and its barrels, centred on the vanishing point. */
 function bay({ mood, random }: Stage, gloom: number): Art {
@@ -90,7 +81,8 @@ function candleWheel({ shadow, light }: Mood): Art {
 }
 
 export function wineCellar(stage: Stage): Art {
-  const { mood, random } = stage;
+  const { variant, mood, random } = stage;
+  const wine = cycle(WINES, variant);
   return [
     rect(0, 0, WIDTH, HEIGHT, mood.shadow),
     bottleRack(stage),
@@ -102,9 +94,11 @@ export function wineCellar(stage: Stage): Art {
     place(CENTRE, 240, 1, candleWheel(mood)),
     place(770, 730, 0.44, bistroTable(random, mood, 0.7)),
     place(860, 960, 1, roundTable(620, '#8E3A22', mood)),
-    place(1080, 920, 2.1, wineBottle('#26301C', '#A81C30')),
-    place(930, 940, 0.62, servedDrink('red-wine')),
+    place(1080, 920, 2.1, wineBottle(wine.bottle, '#A81C30')),
+    place(930, 940, 0.62, servedDrink(wine.name)),
     place(1220, 930, 1.15, candlestick(130)),
-    place(600, 960, 0.54, cheeseBoard(random)),
+    variant === 2
+      ? place(560, 930, 0.6, servedDrink(wine.name))
+      : place(600, 950, 0.54, cheeseBoard(random)),
   ];
 }
