@@ -1,0 +1,112 @@
+-- The ledger is the truth, so what has succeeded stays as it is. Only the person can be detached.
+CREATE FUNCTION public.guard_ledger() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  IF TG_OP = 'DELETE'
+    OR (NEW.status, NEW.type, NEW.amount_minor, NEW.order_id)
+      IS DISTINCT FROM (OLD.status, OLD.type, OLD.amount_minor, OLD.order_id)
+    OR (NEW.profile_id IS NOT NULL AND NEW.profile_id IS DISTINCT FROM OLD.profile_id)
+  THEN
+    RAISE check_violation USING MESSAGE = 'A succeeded transaction cannot be changed or deleted',
+      HINT = 'Record an adjustment instead.';
+  END IF;
+  RETURN NEW;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER guard_ledger BEFORE UPDATE OR DELETE ON public.wallet_transactions
+FOR EACH ROW WHEN (OLD.status = 'succeeded') EXECUTE FUNCTION public.guard_ledger();
+--> statement-breakpoint
+
+-- The server works out the night itself. This is for rows written by plain SQL, so that the
+-- one-booking-a-night index and the reports hold for those too.
+CREATE FUNCTION public.venue_night(venue_id uuid, moment timestamptz) RETURNS date
+LANGUAGE sql STABLE AS $$
+  SELECT wall::date - (EXISTS (
+    SELECT FROM public.hours_pairs(coalesce(
+      special_hours -> to_char(wall::date - 1, 'YYYY-MM-DD'),
+      opening_hours -> to_char(wall::date - 1, 'dy')
+    )) AS pair
+    WHERE (pair ->> 1)::time <= (pair ->> 0)::time AND wall::time < (pair ->> 1)::time
+  ))::int
+  FROM public.venues, timezone(time_zone, moment) AS wall
+  WHERE id = venue_id
+$$;
+--> statement-breakpoint
+
+-- The argument names the column that holds the row's time.
+CREATE FUNCTION public.fill_night() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  NEW.night := public.venue_night(NEW.venue_id, (to_jsonb(NEW) ->> TG_ARGV[0])::timestamptz);
+  RETURN NEW;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER fill_night BEFORE INSERT ON public.orders
+FOR EACH ROW WHEN (NEW.night IS NULL) EXECUTE FUNCTION public.fill_night('created_at');
+--> statement-breakpoint
+CREATE TRIGGER refill_night BEFORE UPDATE OF created_at ON public.orders
+FOR EACH ROW WHEN (NEW.created_at <> OLD.created_at AND NEW.night = OLD.night)
+EXECUTE FUNCTION public.fill_night('created_at');
+--> statement-breakpoint
+CREATE TRIGGER fill_night BEFORE INSERT ON public.reservations
+FOR EACH ROW WHEN (NEW.night IS NULL) EXECUTE FUNCTION public.fill_night('starts_at');
+--> statement-breakpoint
+CREATE TRIGGER refill_night BEFORE UPDATE OF starts_at ON public.reservations
+FOR EACH ROW WHEN (NEW.starts_at <> OLD.starts_at AND NEW.night = OLD.night)
+EXECUTE FUNCTION public.fill_night('starts_at');
+--> statement-breakpoint
+
+-- Any write to a menu, by us or by hand, gives it a new version, which is what servers cache by.
+-- Once a statement rather than once a row, so that a large import stays quick.
+CREATE FUNCTION public.renew_menu_version() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+  venue_ids uuid[];
+BEGIN
+  IF TG_TABLE_NAME = 'menu_categories' THEN
+    venue_ids := ARRAY(SELECT venue_id FROM touched);
+  ELSE
+    venue_ids := ARRAY(
+      SELECT venue_id FROM public.menu_categories WHERE id IN (SELECT category_id FROM touched)
+    );
+  END IF;
+  INSERT INTO public.menu_states (venue_id)
+  SELECT id FROM public.venues WHERE id = ANY (venue_ids) ORDER BY id
+  ON CONFLICT (venue_id) DO UPDATE SET version = gen_random_uuid();
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+DO $$
+DECLARE
+  menu_table text;
+  event record;
+BEGIN
+  FOREACH menu_table IN ARRAY ARRAY['menu_categories', 'menu_items'] LOOP
+    -- An update is watched from both sides, since a row can move from one venue to another.
+    FOR event IN
+      SELECT * FROM (VALUES ('insert', 'new'), ('update', 'new'), ('update', 'old'), ('delete', 'old')) AS e (verb, side)
+    LOOP
+      EXECUTE format(
+        'CREATE TRIGGER renew_version_on_%1$s_%2$s AFTER %1$s ON public.%3$I REFERENCING %2$s TABLE AS touched
+         FOR EACH STATEMENT EXECUTE FUNCTION public.renew_menu_version()',
+        event.verb, event.side, menu_table
+      );
+    END LOOP;
+  END LOOP;
+END
+$$;
+--> statement-breakpoint
+
+CREATE FUNCTION public.announce_menu_change() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('bluehour_announcements', format('[{"topics":["menu"],"menuVenueId":"%s"}]', NEW.venue_id));
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER announce_menu_change AFTER INSERT OR UPDATE ON public.menu_states
+FOR EACH ROW EXECUTE FUNCTION public.announce_menu_change();

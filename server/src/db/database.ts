@@ -1,0 +1,78 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { Refusal } from '../refusal';
+
+/** Something that runs statements: the pool, or one connection, perhaps inside a transaction. */
+export type Executor = NodePgDatabase;
+export type Database = Executor & { $client: pg.Pool };
+
+export const CONNECT_TIMEOUT_MS = 5_000;
+const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+
+interface DatabaseOptions {
+  url: string;
+  poolSize: number;
+  statementTimeoutMs: number;
+  log: Logger;
+}
+
+export function openDatabase({
+  url,
+  poolSize,
+  statementTimeoutMs,
+  log,
+}: DatabaseOptions): Database {
+  const pool = new pg.Pool({
+    connectionString: url,
+    application_name: 'bluehour',
+    max: poolSize,
+    idleTimeoutMillis: 300_000,
+    keepAlive: true,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
+    // For a database that has gone silent and so cannot enforce its own timeout.
+    query_timeout: statementTimeoutMs + 2_000,
+    idle_in_transaction_session_timeout: statementTimeoutMs * 2,
+    options: '-c jit=off -c pg_trgm.word_similarity_threshold=0.4',
+  });
+  // Without both listeners, a dropped connection would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => {
+    client.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
+  });
+  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+// One executor per connection, so that prepared statements are built once and stay on it.
+const executors = new WeakMap<pg.PoolClient, Executor>();
+
+/** Runs `work` in one transaction. It must use only the executor that it is given. */
+export async function inTransaction<Result>(
+  db: Database,
+  work: (tx: Executor) => Promise<Result>,
+): Promise<Result> {
+  const client = await db.$client.connect().catch(refuseAsUnavailable);
+  const tx = executors.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
+  executors.set(client, tx);
+  let broken = false;
+  try {
+    await client.query('begin').catch(refuseAsUnavailable);
+    const result = await work(tx);
+    await client.query('commit').catch(refuseAsUnavailable);
+    return result;
+  } catch (error) {
+    await client.query('rollback').catch(() => (broken = true));
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}
+
+export function databaseUnavailable(cause: unknown): Refusal {
+  return new Refusal('unavailable', 'Bluehour is briefly unavailable. Try again.', { cause });
+}
+
+function refuseAsUnavailable(cause: unknown): never {
+  throw databaseUnavailable(cause);
+}
