@@ -1,0 +1,22 @@
+import { randomBytes } from 'node:crypto';
+import { LIMITS } from '@bluehour/core/limits';
+import type { MediaStore } from '../adapters/media/media-store';
+import { isAvatarKey, isMediaKey, objectNameOf } from './object-names';
+import { openImage, refuseDamagedImage } from './open-image';
+
+/** Encoding afresh drops the metadata, which may say where the photo was taken. */
+export async function storeAvatar(media: MediaStore, bytes: Buffer): Promise<string> {
+  const image = await openImage(bytes, ['JPEG', 'PNG']);
+  const encoded = await image
+    .resize(LIMITS.avatarPixels, LIMITS.avatarPixels, { fit: 'inside', withoutEnlargement: true })
+    .jpeg({ quality: 85 })
+    .toBuffer()
+    .catch(refuseDamagedImage);
+  const key = `${randomBytes(16).toString('hex')}.jpg`;
+  await media.write(objectNameOf(key), encoded, 'image/jpeg');
+  return key;
+}
+
+export async function discardAvatar(media: MediaStore, key: string): Promise<void> {
+  if (isMediaKey(key) && isAvatarKey(key)) await media.remove(objectNameOf(key));
+}

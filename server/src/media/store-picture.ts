@@ -1,0 +1,32 @@
+import { hash } from 'node:crypto';
+import { IMAGE_WIDTHS } from '@bluehour/core/image-widths';
+import type { MediaStore } from '../adapters/media/media-store';
+import { objectNameOf } from './object-names';
+import { openImage, refuseDamagedImage } from './open-image';
+
+export const PICTURE_FORMATS = ['JPEG', 'PNG', 'WebP'];
+
+/** The key follows from the content, so that storing a picture again changes nothing. */
+export function pictureKeyOf(bytes: Buffer): string {
+  return `${hash('sha256', bytes).slice(0, 32)}.webp`;
+}
+
+/** Stores a venue or menu picture at every width, and returns its key. */
+export async function storePicture(media: MediaStore, bytes: Buffer): Promise<string> {
+  const key = pictureKeyOf(bytes);
+  if (await media.has(objectNameOf(key))) return key;
+
+  const image = await openImage(bytes, PICTURE_FORMATS);
+  const sizes = await Promise.all(
+    IMAGE_WIDTHS.map(async (width) => {
+      const resized = image
+        .clone()
+        .resize(width, width * 2, { fit: 'inside', withoutEnlargement: true });
+      return { width, encoded: await resized.webp({ quality: 70 }).toBuffer() };
+    }),
+  ).catch(refuseDamagedImage);
+  // The largest goes last: once it is there, all are.
+  for (const { width, encoded } of sizes)
+    await media.write(objectNameOf(key, width), encoded, 'image/webp');
+  return key;
+}
