@@ -1,0 +1,85 @@
+import { and, eq, type SQL } from 'drizzle-orm';
+import type { CardEvent, CardPayment } from '../adapters/card/card-processor';
+import type { Context } from '../context';
+import { type Executor, inTransaction } from '../db/database';
+import { walletTransactions } from '../db/schema';
+import { Refusal } from '../refusal';
+import { creditTopUp } from './ledger';
+import { lockWallet } from './wallets';
+
+function topUpWith(reference: string): SQL | undefined {
+  return and(eq(walletTransactions.providerRef, reference), eq(walletTransactions.type, 'topup'));
+}
+
+/** Events repeat and arrive in any order, so each step here is safe to take twice or late. */
+export async function applyCardEvent(context: Context, event: CardEvent): Promise<void> {
+  if (event.kind === 'forged') throw new Refusal('bad_signature', 'The signature does not match');
+  if (event.kind === 'dispute')
+    await raiseAlert(context, event.reference, 'The cardholder has disputed it');
+  if (event.kind !== 'payment') return;
+
+  const { payment } = event;
+  if (payment.state === 'paid') await confirmTopUp(context, payment);
+  if (payment.state === 'failed')
+    await failTopUp(context, payment.reference, 'The card payment did not go through');
+  if (payment.state === 'needs_review')
+    await raiseAlert(context, payment.reference, 'The processor reports a state that needs a look');
+}
+
+async function confirmTopUp(context: Context, payment: CardPayment): Promise<void> {
+  const profileId = await inTransaction(context.db, async (tx) => {
+    const alert = (text: string): Promise<void> =>
+      raiseAlert({ db: tx, log: context.log }, payment.reference, text);
+    const selectTopUp = () =>
+      tx.select().from(walletTransactions).where(topUpWith(payment.reference));
+
+    const [unlocked] = await selectTopUp();
+    if (unlocked?.profileId) await lockWallet(tx, unlocked.profileId);
+    const [topUp] = await selectTopUp().for('update');
+    if (!topUp || topUp.status === 'succeeded') return null;
+
+    const { amountMinor, receivedMinor, currency } = payment;
+    if (
+      amountMinor !== topUp.amountMinor ||
+      receivedMinor !== topUp.amountMinor ||
+      currency !== context.currency.code
+    ) {
+      await alert(
+        `The processor reports ${receivedMinor} of ${amountMinor} minor units in ${currency}`,
+      );
+      return null;
+    }
+    await creditTopUp(tx, topUp);
+    if (!topUp.profileId) await alert('Paid after the account was deleted: refund it to the card');
+    return topUp.profileId;
+  });
+  if (profileId) context.announce({ topics: ['wallet'], profileId });
+}
+
+/** False when no such top-up is pending. A signed success can still credit a failed one. */
+export async function failTopUp(
+  { db, announce }: Context,
+  reference: string,
+  reason: string,
+): Promise<boolean> {
+  const [failed] = await db
+    .update(walletTransactions)
+    .set({ status: 'failed', reason })
+    .where(and(topUpWith(reference), eq(walletTransactions.status, 'pending')))
+    .returning({ profileId: walletTransactions.profileId });
+  if (failed) announce({ topics: ['wallet'], profileId: failed.profileId });
+  return failed !== undefined;
+}
+
+/** Leaves the top-up for the operator's audit to list. */
+export async function raiseAlert(
+  { db, log }: { db: Executor; log: Context['log'] },
+  reference: string,
+  alert: string,
+): Promise<void> {
+  const { rowCount } = await db
+    .update(walletTransactions)
+    .set({ alert })
+    .where(topUpWith(reference));
+  if (rowCount) log.error({ reference, alert }, 'A top-up needs an operator');
+}

@@ -1,0 +1,45 @@
+import { MINUTE_MS } from '@bluehour/core/wall-time';
+import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import type { ServerContext } from '../context';
+import { walletTransactions } from '../db/schema';
+import { failTopUp, raiseAlert } from './settle-top-up';
+
+// The life of a checkout page.
+const SWEEP_AFTER_MS = 15 * MINUTE_MS;
+
+/** An abandoned checkout sends no event, so old pending top-ups are looked up. This never credits. */
+export async function sweepTopUps(context: ServerContext): Promise<void> {
+  const { db, log, now } = context;
+  const stale = await db
+    .select({ reference: walletTransactions.providerRef })
+    .from(walletTransactions)
+    .where(
+      and(
+        eq(walletTransactions.status, 'pending'),
+        isNotNull(walletTransactions.providerRef),
+        lt(walletTransactions.createdAt, new Date(now().getTime() - SWEEP_AFTER_MS)),
+      ),
+    );
+
+  for (const { reference } of stale) {
+    await sweepOne(context, reference!).catch((err: unknown) =>
+      log.warn({ err, reference }, 'Could not check a pending top-up'),
+    );
+  }
+}
+
+async function sweepOne(context: ServerContext, reference: string): Promise<void> {
+  const payment = await context.cards.findPayment(reference);
+  if (payment?.state === 'paid') {
+    await raiseAlert(
+      context,
+      reference,
+      'Paid at the processor, but no event credited it: resend the event',
+    );
+  } else if (payment?.state === 'needs_review') {
+    await raiseAlert(context, reference, 'The processor reports a state that needs a look');
+  } else if (!payment || payment.state === 'failed' || payment.state === 'abandoned') {
+    if (payment?.state === 'abandoned') await context.cards.cancelPayment(reference);
+    await failTopUp(context, reference, 'The card payment was not completed');
+  }
+}
