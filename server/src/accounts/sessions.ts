@@ -1,0 +1,72 @@
+import type { SignedIn } from '@bluehour/core/api/accounts';
+import { DAY_MS, HOUR_MS } from '@bluehour/core/wall-time';
+import { eq, lt } from 'drizzle-orm';
+import type { Caller, Context } from '../context';
+import { type Executor, inTransaction } from '../db/database';
+import { type Placeholders, prepared } from '../db/prepared';
+import { profiles, sessions } from '../db/schema';
+import { readProfile, staffVenueId } from './profiles';
+import { randomToken, tokenHashOf } from './secrets';
+
+const IDLE_LIMIT_MS = 30 * DAY_MS;
+// Recording every use would turn each poll into a write.
+const USE_RECORDED_EVERY_MS = HOUR_MS;
+
+const selectSession = prepared(
+  'session',
+  (db, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+    db
+      .select({
+        id: profiles.id,
+        displayName: profiles.displayName,
+        staffVenueId,
+        lastUsedAt: sessions.lastUsedAt,
+      })
+      .from(sessions)
+      .innerJoin(profiles, eq(profiles.id, sessions.profileId))
+      .where(eq(sessions.tokenHash, tokenHash)),
+);
+
+/** Read afresh for every request, so that a revoked right is gone on the next one. */
+export async function findCaller({ db, now }: Context, token: string): Promise<Caller | undefined> {
+  const tokenHash = tokenHashOf(token);
+  const [session] = await selectSession(db, { tokenHash });
+  if (!session) return undefined;
+
+  const idleMs = now().getTime() - session.lastUsedAt.getTime();
+  if (idleMs > IDLE_LIMIT_MS) return undefined;
+  if (idleMs > USE_RECORDED_EVERY_MS)
+    await db.update(sessions).set({ lastUsedAt: now() }).where(eq(sessions.tokenHash, tokenHash));
+  return {
+    id: session.id,
+    displayName: session.displayName,
+    staffVenueId: session.staffVenueId,
+    tokenHash,
+  };
+}
+
+export async function startSession(tx: Executor, profileId: string, now: Date): Promise<SignedIn> {
+  const token = randomToken();
+  await tx.insert(sessions).values({ tokenHash: tokenHashOf(token), profileId, lastUsedAt: now });
+  return { token, profile: await readProfile(tx, profileId) };
+}
+
+export async function endSession(db: Executor, tokenHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export function signOut({ db }: Context, caller: Caller): Promise<void> {
+  return inTransaction(db, async (tx) => {
+    await tx
+      .update(profiles)
+      .set({ pushToken: null, pushPlatform: null })
+      .where(eq(profiles.id, caller.id));
+    await endSession(tx, caller.tokenHash);
+  });
+}
+
+export async function pruneSessions({ db, now }: Context): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(lt(sessions.lastUsedAt, new Date(now().getTime() - IDLE_LIMIT_MS)));
+}
