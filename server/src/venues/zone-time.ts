@@ -1,0 +1,46 @@
+import { DAY_MS, MINUTE_MS } from '@bluehour/core/wall-time';
+import { tzOffset } from '@date-fns/tz';
+import { LRUCache } from 'lru-cache';
+
+// Clocks change only on the quarter hour, and asking Intl is slow, so offsets are kept by quarter.
+const QUARTER_MS = 15 * MINUTE_MS;
+const offsets = new LRUCache<string, number>({ max: 20_000 });
+
+function offsetMsAt(timeZone: string, instantMs: number): number {
+  const key = `${timeZone} ${Math.floor(instantMs / QUARTER_MS)}`;
+  let minutes = offsets.get(key);
+  if (minutes === undefined)
+    offsets.set(key, (minutes = Math.round(tzOffset(timeZone, new Date(instantMs)))));
+  return minutes * MINUTE_MS;
+}
+
+/** PostgreSQL checks the name, but may know a zone that this Node does not. */
+export function isKnownZone(timeZone: string): boolean {
+  return !Number.isNaN(offsetMsAt(timeZone, 0));
+}
+
+/** RFC 3339 with the venue's own offset, such as 2027-01-15T20:00:00+01:00. */
+export function inVenueTime(instant: Date | number | string, timeZone: string): string {
+  const instantMs = new Date(instant).getTime();
+  const offsetMs = offsetMsAt(timeZone, instantMs);
+  const wall = new Date(instantMs + offsetMs).toISOString().slice(0, 19);
+  const offset = new Date(Math.abs(offsetMs)).toISOString().slice(11, 16);
+  return `${wall}${offsetMs < 0 ? '-' : '+'}${offset}`;
+}
+
+export function localDateOf(instantMs: number, timeZone: string): string {
+  return new Date(instantMs + offsetMsAt(timeZone, instantMs)).toISOString().slice(0, 10);
+}
+
+/**
+ * When the venue's clocks show so many minutes past the midnight that starts `date`. A time that
+ * happens twice is the first; one that is skipped moves forward with the clocks.
+ */
+export function instantOfWallTime(date: string, minutes: number, timeZone: string): number {
+  const wallMs = Date.parse(date) + minutes * MINUTE_MS;
+  const byOldOffset = wallMs - offsetMsAt(timeZone, wallMs - DAY_MS);
+  const byNewOffset = wallMs - offsetMsAt(timeZone, wallMs + DAY_MS);
+  const showsWallTime = (instantMs: number): boolean =>
+    instantMs + offsetMsAt(timeZone, instantMs) === wallMs;
+  return [byOldOffset, byNewOffset].find(showsWallTime) ?? byOldOffset;
+}
