@@ -1,0 +1,103 @@
+import type { MenuItem, Ordering, Seat } from '@bluehour/core/api/menus';
+import { readTableQr } from '@bluehour/core/table-code';
+import { MINUTE_MS } from '@bluehour/core/wall-time';
+import { and, eq, gt, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import type { Context } from '../context';
+import { jsonRows } from '../db/json-rows';
+import { type Placeholders, prepared } from '../db/prepared';
+import {
+  menuCategories,
+  menuItems,
+  menuStates,
+  tableCodeMisses,
+  tables,
+  venues,
+} from '../db/schema';
+import { Refusal, tooOften } from '../refusal';
+import { type Schedule, scheduleColumns } from '../venues/schedule';
+
+const MAX_MISSES = 20;
+const MISS_WINDOW_MS = 10 * MINUTE_MS;
+
+export type ItemOnSale = Pick<
+  MenuItem,
+  'id' | 'name' | 'priceMinor' | 'ageRestricted' | 'optionGroups'
+>;
+
+export interface FoundTable extends Seat {
+  schedule: Schedule;
+  ordering: Ordering | null;
+  /** Those of the wanted items that this venue sells right now. */
+  itemsOnSale: ItemOnSale[];
+}
+
+function missesBy(profileId: string | Placeholder, since: Date | Placeholder): SQL | undefined {
+  return and(eq(tableCodeMisses.profileId, profileId), gt(tableCodeMisses.createdAt, since));
+}
+
+const selectTable = prepared(
+  'find-table',
+  (
+    db,
+    {
+      code,
+      itemIds,
+      profileId,
+      since,
+    }: Placeholders<{ code: string; itemIds: string[]; profileId: string; since: Date }>,
+  ) =>
+    db
+      .select({
+        table: { id: tables.id, venueId: tables.venueId, label: tables.label },
+        venue: { id: venues.id, name: venues.name, coverKey: venues.coverKey },
+        schedule: scheduleColumns,
+        ordering: { paused: menuStates.paused, message: menuStates.pauseMessage },
+        itemsOnSale: jsonRows<ItemOnSale>(
+          {
+            id: menuItems.id,
+            name: menuItems.name,
+            priceMinor: menuItems.priceMinor,
+            ageRestricted: menuItems.ageRestricted,
+            optionGroups: menuItems.optionGroups,
+          },
+          sql`${menuItems} where ${menuItems.id} = any(${itemIds}) and ${menuItems.available} and not ${menuItems.retired}
+            and (select ${menuCategories.venueId} from ${menuCategories} where ${menuCategories.id} = ${menuItems.categoryId}) = ${venues.id}`,
+        ),
+      })
+      .from(tables)
+      .innerJoin(venues, eq(venues.id, tables.venueId))
+      .leftJoin(menuStates, eq(menuStates.venueId, tables.venueId))
+      .where(
+        and(
+          sql`upper(${tables.qrCode}) = upper(${code}) and ${tables.active} and ${venues.active}`,
+          lt(db.$count(tableCodeMisses, missesBy(profileId, since)), MAX_MISSES),
+        ),
+      ),
+);
+
+/** The one way from a code to a table, for scanning and paying alike, so that guesses count in both. */
+export async function findTable(
+  { db, now }: Context,
+  profileId: string,
+  qrText: string,
+  itemIds: string[] = [],
+): Promise<FoundTable> {
+  const code = readTableQr(qrText);
+  if (code) {
+    const since = new Date(now().getTime() - MISS_WINDOW_MS);
+    const [table] = await selectTable(db, { code: code.trim(), itemIds, profileId, since });
+    if (table) return table;
+
+    if ((await db.$count(tableCodeMisses, missesBy(profileId, since))) >= MAX_MISSES) {
+      throw tooOften('unknown table codes', MISS_WINDOW_MS);
+    }
+    await db.insert(tableCodeMisses).values({ profileId, createdAt: now() });
+  }
+  throw new Refusal('not_found', 'Code not recognised');
+}
+
+export async function pruneTableCodeMisses({ db, now }: Context): Promise<void> {
+  await db
+    .delete(tableCodeMisses)
+    .where(lt(tableCodeMisses.createdAt, new Date(now().getTime() - MISS_WINDOW_MS)));
+}
