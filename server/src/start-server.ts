@@ -1,0 +1,92 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type { Logger } from 'pino';
+import { findCaller } from './accounts/sessions';
+import { createHyperswitch } from './adapters/card/hyperswitch';
+import { createOidcProvider } from './adapters/identity/oidc-provider';
+import { createSmtpMailer } from './adapters/mail/smtp-mailer';
+import { openMediaStore } from './adapters/media/drive-store';
+import { createGorush } from './adapters/push/gorush';
+import { createApp } from './app';
+import type { Context, ServerContext } from './context';
+import { startJobs } from './jobs/start-jobs';
+import { listenForAnnouncements } from './live/listener';
+import { attachSockets } from './live/sockets';
+import { startPushLoop } from './notices/push-loop';
+import { openContext } from './open-context';
+import type { ServerSettings } from './settings';
+
+export interface RunningServer {
+  context: ServerContext;
+  /** Finishes the requests and jobs under way, then lets go of everything. */
+  stop(): Promise<void>;
+}
+
+async function addAdapters(context: Context, settings: ServerSettings): Promise<ServerContext> {
+  return {
+    ...context,
+    settings,
+    media: await openMediaStore(settings),
+    mailer: createSmtpMailer({ url: settings.SMTP_URL, from: settings.MAIL_FROM }),
+    cards: createHyperswitch({
+      apiUrl: settings.CARD_API_URL,
+      apiKey: settings.CARD_API_KEY,
+      webhookKey: settings.CARD_WEBHOOK_KEY,
+      profileId: settings.CARD_PROFILE_ID,
+      allowTestConnectors: settings.CARD_ALLOW_TEST_CONNECTORS,
+      now: context.now,
+    }),
+    identityProviders: settings.OIDC_PROVIDERS.map((provider) =>
+      createOidcProvider(provider, `${settings.PUBLIC_URL}/auth/oidc/${provider.id}/callback`),
+    ),
+  };
+}
+
+/** Runs the API, the sockets, the push outbox and the jobs. */
+export async function startServer(
+  settings: ServerSettings,
+  { log, now }: { log: Logger; now?: () => Date },
+): Promise<RunningServer> {
+  const opened = await openContext(settings, {
+    log,
+    now,
+    poolSize: settings.DATABASE_POOL_SIZE,
+    statementTimeoutMs: 10_000,
+  });
+  const context = await addAdapters(opened, settings);
+
+  // Idle connections outlast a proxy's usual 60 s, so that it never reuses one as it closes.
+  const http = createServer(
+    { requestTimeout: 60_000, keepAliveTimeout: 65_000 },
+    createApp(context),
+  );
+  const sockets = attachSockets(http, { log, findCaller: (token) => findCaller(context, token) });
+  const pushLoop = settings.PUSH_GATEWAY_URL
+    ? startPushLoop(
+        context,
+        createGorush({ url: settings.PUSH_GATEWAY_URL, iosBundleId: settings.APP_ID }),
+      )
+    : undefined;
+  const listener = await listenForAnnouncements(settings.DATABASE_URL, log, (announcements) => {
+    sockets.deliver(announcements);
+    pushLoop?.wake();
+  });
+  const jobs = await startJobs(context);
+
+  await once(http.listen(settings.PORT, settings.HOST), 'listening');
+  log.info({ port: (http.address() as AddressInfo).port }, 'Bluehour is listening');
+
+  return {
+    context,
+    async stop() {
+      // A kept-alive connection would otherwise hold the server open after its last reply.
+      http.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
+      const sweep = setInterval(() => http.closeIdleConnections(), 50);
+      await sockets.closeWithServer();
+      clearInterval(sweep);
+      await Promise.all([listener.stop(), pushLoop?.stop(), jobs.stop()]);
+      await opened.close();
+    },
+  };
+}
