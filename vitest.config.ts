@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  resolve: { alias: { '@': new URL('mobile', import.meta.url).pathname } },
+  test: {
+    include: ['{core,server,mobile,dev,bench,test}/**/*.test.ts'],
+    exclude: ['**/node_modules/**', 'test/phone/**'],
+    globalSetup: 'test/support/check-postgres.ts',
+    testTimeout: 60_000,
+    hookTimeout: 120_000,
+    expect: { poll: { timeout: 10_000 } },
+  },
+});
