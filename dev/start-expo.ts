@@ -1,0 +1,74 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdirSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { type Addresses, PORTS } from './addresses';
+
+export interface ExpoServer {
+  /** False when the app does not compile. Expo prints why, and tries again on the next load. */
+  bundled: Promise<boolean>;
+  exited: Promise<unknown>;
+  stop(): Promise<void>;
+}
+
+const RETRY_MS = 100;
+
+/** Asks for the page and its script as a browser would, so that the first real visit is instant. */
+async function warmWebBundle(appUrl: string): Promise<boolean> {
+  let page: Response | null;
+  while (!(page = await fetch(appUrl, { headers: { accept: 'text/html' } }).catch(() => null)))
+    await sleep(RETRY_MS);
+
+  const script = /<script src="([^"]+)"/.exec(await page.text())?.[1];
+  if (!script) return false;
+  const bundle = await fetch(new URL(script, appUrl));
+  await bundle.arrayBuffer();
+  return bundle.ok;
+}
+
+/** Metro caches the API's address inside the bundle, under the temporary folder: one for each host. */
+function temporaryFolderFor(host: string): { TMPDIR: string; TEMP: string } {
+  const folder = join(tmpdir(), `bluehour-dev-${host}`);
+  mkdirSync(folder, { recursive: true });
+  return { TMPDIR: folder, TEMP: folder };
+}
+
+export function startExpo({ onLan, host, api, devServices, staffApp }: Addresses): ExpoServer {
+  // Without --web, which would open a browser. The web app is served all the same.
+  const args = ['start', '--port', String(PORTS.app), onLan ? '--lan' : '--localhost'];
+  const expo = fork(new URL('expo-process.js', import.meta.url), args, {
+    cwd: new URL('phone', import.meta.url),
+    // Expo listens on "localhost", and the app's second origin needs that to be 127.0.0.1.
+    execArgv: ['--dns-result-order=ipv4first'],
+    stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
+    env: {
+      ...process.env,
+      ...temporaryFolderFor(host),
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      // Otherwise it downloads its debugger.
+      EXPO_UNSTABLE_HEADLESS: '1',
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      API_URL: api,
+      DEV_SERVICES_URL: devServices,
+    },
+  });
+  const exited = once(expo, 'exit');
+
+  // Its start-up chatter is dropped. What comes later is the app's own log.
+  const output = expo.stdout!.resume();
+  const bundled = warmWebBundle(staffApp)
+    .catch(() => false)
+    .finally(() => output.pipe(process.stdout));
+
+  return {
+    bundled,
+    exited,
+    async stop() {
+      expo.kill();
+      await exited;
+    },
+  };
+}
