@@ -1,0 +1,22 @@
+import { Refusal } from '../refusal';
+import { nameKey } from '../venues/typed-text';
+import type { StoredItem } from './stored-menu';
+
+const DEFAULT_CATEGORY = 'Menu';
+
+/** For a sheet without categories: an item that is on the menu stays where it is. */
+export function categoryChooser(currentItems: StoredItem[]): (itemName: string) => string {
+  const categoriesByName = new Map<string, Set<string>>();
+  for (const { name, category } of currentItems) {
+    const key = nameKey(name);
+    categoriesByName.set(key, (categoriesByName.get(key) ?? new Set<string>()).add(category));
+  }
+  return (itemName) => {
+    const categories = [...(categoriesByName.get(nameKey(itemName)) ?? [])];
+    if (categories.length <= 1) return categories[0] ?? DEFAULT_CATEGORY;
+    throw new Refusal(
+      'invalid_input',
+      `"${itemName}" is on the menu under ${categories.join(' and ')}. Add a category column to say which.`,
+    );
+  };
+}
