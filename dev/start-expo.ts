@@ -1,8 +1,5 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdirSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Addresses, PORTS } from './addresses';
 
@@ -28,13 +25,6 @@ async function warmWebBundle(appUrl: string): Promise<boolean> {
   return bundle.ok;
 }
 
-/** Metro caches the API's address inside the bundle, under the temporary folder: one for each host. */
-function temporaryFolderFor(host: string): { TMPDIR: string; TEMP: string } {
-  const folder = join(tmpdir(), `bluehour-dev-${host}`);
-  mkdirSync(folder, { recursive: true });
-  return { TMPDIR: folder, TEMP: folder };
-}
-
 export function startExpo({ onLan, host, api, devServices, staffApp }: Addresses): ExpoServer {
   // Without --web, which would open a browser. The web app is served all the same.
   const args = ['start', '--port', String(PORTS.app), onLan ? '--lan' : '--localhost'];
@@ -45,7 +35,6 @@ export function startExpo({ onLan, host, api, devServices, staffApp }: Addresses
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     env: {
       ...process.env,
-      ...temporaryFolderFor(host),
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       // Otherwise it downloads its debugger.

@@ -4,7 +4,7 @@ import { DEMO_TABLE, DEMO_VENUE } from './seed/content/venues';
 
 export async function printWelcome(addresses: Addresses, appCompiles: boolean): Promise<void> {
   console.log(`
-${appCompiles ? 'Bluehour is ready.' : 'The server is ready, but the app does not compile: see above.'}
+${appCompiles ? 'Bluehour is ready.' : 'The server is ready, but the app does not compile. Expo’s log says why.'}
 
   Start here      ${addresses.devServices}  (test logins, inbox, cards, QR codes)
   App, as guest   ${addresses.guestApp}
