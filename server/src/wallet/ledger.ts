@@ -4,6 +4,7 @@ import { violates } from '../db/failures';
 import type { Placeholders } from '../db/prepared';
 import { wallets, walletTransactions } from '../db/schema';
 import { Refusal } from '../refusal';
+import { lastingAlert } from './top-up-alerts';
 
 // Every change of a balance is in this file, and each goes with a succeeded ledger row.
 
@@ -59,7 +60,7 @@ export async function creditTopUp(
 ): Promise<void> {
   await tx
     .update(walletTransactions)
-    .set({ status: 'succeeded', reason: null, alert: null })
+    .set({ status: 'succeeded', reason: null, alert: lastingAlert })
     .where(eq(walletTransactions.id, id));
   if (profileId) await moveBalance(tx, { profileId, amountMinor });
 }

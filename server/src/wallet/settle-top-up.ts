@@ -1,29 +1,48 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { CardEvent, CardPayment } from '../adapters/card/card-processor';
-import type { Context } from '../context';
-import { type Executor, inTransaction } from '../db/database';
+import type { Context, ServerContext } from '../context';
+import { inTransaction } from '../db/database';
 import { walletTransactions } from '../db/schema';
 import { Refusal } from '../refusal';
 import { creditTopUp } from './ledger';
+import { NEEDS_REVIEW, raiseAlert, TAKEN_BACK, topUpWith } from './top-up-alerts';
 import { lockWallet } from './wallets';
 
-function topUpWith(reference: string): SQL | undefined {
-  return and(eq(walletTransactions.providerRef, reference), eq(walletTransactions.type, 'topup'));
+/** Applies what the processor has sent, and looks into it when it contradicts an earlier event. */
+export async function receiveCardEvent(context: ServerContext, event: CardEvent): Promise<void> {
+  const inDoubt = event.kind === 'payment' && (await contradictsOurRow(context, event.payment));
+  await applyCardEvent(context, event);
+  if (inDoubt) await alertIfReversed(context, event.payment.reference);
+}
+
+async function contradictsOurRow(
+  { db }: Context,
+  { state, reference }: CardPayment,
+): Promise<boolean> {
+  if (state !== 'paid' && state !== 'failed') return false;
+  const opposite = eq(walletTransactions.status, state === 'paid' ? 'failed' : 'succeeded');
+  return (await db.$count(walletTransactions, and(topUpWith(reference), opposite))) > 0;
+}
+
+/** After both a success and a failure, only the processor knows which of them came last. */
+async function alertIfReversed(context: ServerContext, reference: string): Promise<void> {
+  const latest = await context.cards.findPayment(reference).catch((err: unknown) => {
+    context.log.error({ err, reference }, 'Could not check whether a top-up was reversed');
+  });
+  if (latest?.state === 'failed') await raiseAlert(context, reference, TAKEN_BACK.reversed);
 }
 
 /** Events repeat and arrive in any order, so each step here is safe to take twice or late. */
 export async function applyCardEvent(context: Context, event: CardEvent): Promise<void> {
   if (event.kind === 'forged') throw new Refusal('bad_signature', 'The signature does not match');
-  if (event.kind === 'dispute')
-    await raiseAlert(context, event.reference, 'The cardholder has disputed it');
+  if (event.kind === 'dispute') await raiseAlert(context, event.reference, TAKEN_BACK.disputed);
   if (event.kind !== 'payment') return;
 
-  const { payment } = event;
-  if (payment.state === 'paid') await confirmTopUp(context, payment);
-  if (payment.state === 'failed')
-    await failTopUp(context, payment.reference, 'The card payment did not go through');
-  if (payment.state === 'needs_review')
-    await raiseAlert(context, payment.reference, 'The processor reports a state that needs a look');
+  const { state, reference } = event.payment;
+  if (state === 'paid') await confirmTopUp(context, event.payment);
+  if (state === 'failed')
+    await failTopUp(context, reference, 'The card payment did not go through');
+  if (state === 'needs_review') await raiseAlert(context, reference, NEEDS_REVIEW);
 }
 
 async function confirmTopUp(context: Context, payment: CardPayment): Promise<void> {
@@ -69,17 +88,4 @@ export async function failTopUp(
     .returning({ profileId: walletTransactions.profileId });
   if (failed) announce({ topics: ['wallet'], profileId: failed.profileId });
   return failed !== undefined;
-}
-
-/** Leaves the top-up for the operator's audit to list. */
-export async function raiseAlert(
-  { db, log }: { db: Executor; log: Context['log'] },
-  reference: string,
-  alert: string,
-): Promise<void> {
-  const { rowCount } = await db
-    .update(walletTransactions)
-    .set({ alert })
-    .where(topUpWith(reference));
-  if (rowCount) log.error({ reference, alert }, 'A top-up needs an operator');
 }

@@ -1,11 +1,13 @@
 import { MINUTE_MS } from '@bluehour/core/wall-time';
-import { and, eq, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull, lt } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { walletTransactions } from '../db/schema';
-import { failTopUp, raiseAlert } from './settle-top-up';
+import { failTopUp } from './settle-top-up';
+import { NEEDS_REVIEW, raiseAlert } from './top-up-alerts';
 
 // The life of a checkout page.
 const SWEEP_AFTER_MS = 15 * MINUTE_MS;
+const NEVER_CREDITED = 'Paid at the processor, but no event credited it: resend the event';
 
 /** An abandoned checkout sends no event, so old pending top-ups are looked up. This never credits. */
 export async function sweepTopUps(context: ServerContext): Promise<void> {
@@ -30,14 +32,15 @@ export async function sweepTopUps(context: ServerContext): Promise<void> {
 
 async function sweepOne(context: ServerContext, reference: string): Promise<void> {
   const payment = await context.cards.findPayment(reference);
+  // An event may have credited it meanwhile, or have raised an alert that says more.
+  const stillUnexplained = and(
+    eq(walletTransactions.status, 'pending'),
+    isNull(walletTransactions.alert),
+  );
   if (payment?.state === 'paid') {
-    await raiseAlert(
-      context,
-      reference,
-      'Paid at the processor, but no event credited it: resend the event',
-    );
+    await raiseAlert(context, reference, NEVER_CREDITED, stillUnexplained);
   } else if (payment?.state === 'needs_review') {
-    await raiseAlert(context, reference, 'The processor reports a state that needs a look');
+    await raiseAlert(context, reference, NEEDS_REVIEW, stillUnexplained);
   } else if (!payment || payment.state === 'failed' || payment.state === 'abandoned') {
     if (payment?.state === 'abandoned') await context.cards.cancelPayment(reference);
     await failTopUp(context, reference, 'The card payment was not completed');
