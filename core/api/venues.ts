@@ -39,10 +39,15 @@ const venueDetail = venue.extend({
 });
 export type VenueDetail = z.infer<typeof venueDetail>;
 
-const position = z.object({
-  lat: z.coerce.number<number>().min(-90).max(90).optional(),
-  lng: z.coerce.number<number>().min(-180).max(180).optional(),
-});
+/** An empty `lat=` is no position, though it would coerce to 0. */
+const degrees = (limit: number) =>
+  z
+    .preprocess(
+      (sent: number | undefined) => (String(sent).trim() === '' ? undefined : sent),
+      z.coerce.number<number>().min(-limit).max(limit).optional(),
+    )
+    .optional();
+const position = z.object({ lat: degrees(90), lng: degrees(180) });
 
 export const venueEndpoints = {
   'GET /venues': {

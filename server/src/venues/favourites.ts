@@ -1,17 +1,20 @@
 import type { Venue } from '@bluehour/core/api/venues';
 import { LIMITS } from '@bluehour/core/limits';
-import { and, desc, eq, ne } from 'drizzle-orm';
+import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
 import type { Context } from '../context';
 import { favourites, venues } from '../db/schema';
 import { found, Refusal } from '../refusal';
 import { toVenueCard, venueCardColumns } from './venue-cards';
+
+const listedFor = (profileId: string): SQL | undefined =>
+  and(eq(favourites.profileId, profileId), eq(venues.active, true));
 
 export async function listFavourites({ db, now }: Context, profileId: string): Promise<Venue[]> {
   const rows = await db
     .select(venueCardColumns())
     .from(favourites)
     .innerJoin(venues, eq(venues.id, favourites.venueId))
-    .where(and(eq(favourites.profileId, profileId), eq(venues.active, true)))
+    .where(listedFor(profileId))
     .orderBy(desc(favourites.createdAt));
   return rows.map((row) => toVenueCard(row, now()));
 }
@@ -22,11 +25,13 @@ export async function addFavourite(
   venueId: string,
 ): Promise<void> {
   found(await db.$count(venues, and(eq(venues.id, venueId), eq(venues.active, true))), 'Venue');
-  const others = await db.$count(
-    favourites,
-    and(eq(favourites.profileId, profileId), ne(favourites.venueId, venueId)),
-  );
-  if (others >= LIMITS.favourites) {
+  // One that is no longer listed cannot be removed, so it must not take up a place.
+  const others = await db
+    .select({ id: venues.id })
+    .from(favourites)
+    .innerJoin(venues, eq(venues.id, favourites.venueId))
+    .where(and(listedFor(profileId), ne(venues.id, venueId)));
+  if (others.length >= LIMITS.favourites) {
     throw new Refusal(
       'favourites_full',
       `You have ${LIMITS.favourites} favourites. Remove one to add another.`,

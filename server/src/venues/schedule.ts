@@ -39,6 +39,7 @@ export function rangesOfNight(
   { timeZone, openingHours, specialHours }: Schedule,
   night: string,
 ): OpenRange[] {
+  if (!isKnownZone(timeZone)) return [];
   const hours = specialHours[night] ?? openingHours[WEEKDAYS[wallDateOf(night).weekdayIndex]!];
   return pairsOf(hours)
     .map(([open, close]) => {
@@ -48,6 +49,7 @@ export function rangesOfNight(
         closesAt: instantOfWallTime(night, to > from ? to : to + MINUTES_A_DAY, timeZone),
       };
     })
+    .filter(({ opensAt, closesAt }) => opensAt < closesAt)
     .sort((a, b) => a.opensAt - b.opensAt);
 }
 

@@ -16,7 +16,8 @@ export function chordFrom({ lat, lng }: Position): SQL<number> | undefined {
   if (lat === undefined && lng === undefined) return undefined;
   if (lat === undefined || lng === undefined)
     throw new Refusal('invalid_input', 'Send both lat and lng, or neither');
-  return sql`(${venues.position} <-> public.sphere_point(${lat}, ${lng}))`;
+  // Rounded to about a centimetre: PostgreSQL refuses arithmetic on numbers very near zero.
+  return sql`(${venues.position} <-> public.sphere_point(${lat.toFixed(7)}, ${lng.toFixed(7)}))`;
 }
 
 export function venueCardColumns(position: Position = {}) {

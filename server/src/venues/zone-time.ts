@@ -6,17 +6,23 @@ import { LRUCache } from 'lru-cache';
 const QUARTER_MS = 15 * MINUTE_MS;
 const offsets = new LRUCache<string, number>({ max: 20_000 });
 
-function offsetMsAt(timeZone: string, instantMs: number): number {
+/** NaN for a zone that is not known. */
+function offsetMinutesAt(timeZone: string, instantMs: number): number {
   const key = `${timeZone} ${Math.floor(instantMs / QUARTER_MS)}`;
   let minutes = offsets.get(key);
   if (minutes === undefined)
     offsets.set(key, (minutes = Math.round(tzOffset(timeZone, new Date(instantMs)))));
-  return minutes * MINUTE_MS;
+  return minutes;
+}
+
+/** An unknown zone counts as UTC, so that one bad venue cannot break a list that it is in. */
+function offsetMsAt(timeZone: string, instantMs: number): number {
+  return (offsetMinutesAt(timeZone, instantMs) || 0) * MINUTE_MS;
 }
 
 /** PostgreSQL checks the name, but may know a zone that this Node does not. */
 export function isKnownZone(timeZone: string): boolean {
-  return !Number.isNaN(offsetMsAt(timeZone, 0));
+  return !Number.isNaN(offsetMinutesAt(timeZone, 0));
 }
 
 /** RFC 3339 with the venue's own offset, such as 2027-01-15T20:00:00+01:00. */
