@@ -18,18 +18,40 @@ CREATE TRIGGER guard_ledger BEFORE UPDATE OR DELETE ON public.wallet_transaction
 FOR EACH ROW WHEN (OLD.status = 'succeeded') EXECUTE FUNCTION public.guard_ledger();
 --> statement-breakpoint
 
+-- Deleting a profile takes its wallet along, which must not make money vanish.
+CREATE FUNCTION public.guard_wallet() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  RAISE check_violation USING MESSAGE = 'A wallet that holds money cannot be deleted',
+    HINT = 'Record a withdrawal first.';
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER guard_wallet BEFORE DELETE ON public.wallets
+FOR EACH ROW WHEN (OLD.balance_minor > 0) EXECUTE FUNCTION public.guard_wallet();
+--> statement-breakpoint
+
+-- Of a wall time that happens twice, the server means the first, and PostgreSQL the second.
+CREATE FUNCTION public.first_instant(zone text, wall timestamp) RETURNS timestamptz
+LANGUAGE sql STABLE AS $$
+  SELECT CASE WHEN timezone(zone, by_old_offset) = wall THEN by_old_offset ELSE timezone(zone, wall) END
+  FROM (SELECT timezone(zone, wall - interval '1 day') + interval '24 hours') AS guess (by_old_offset)
+$$;
+--> statement-breakpoint
+
 -- The server works out the night itself. This is for rows written by plain SQL, so that the
 -- one-booking-a-night index and the reports hold for those too.
 CREATE FUNCTION public.venue_night(venue_id uuid, moment timestamptz) RETURNS date
 LANGUAGE sql STABLE AS $$
-  SELECT wall::date - (EXISTS (
+  SELECT today - (EXISTS (
     SELECT FROM public.hours_pairs(coalesce(
-      special_hours -> to_char(wall::date - 1, 'YYYY-MM-DD'),
-      opening_hours -> to_char(wall::date - 1, 'dy')
+      special_hours -> to_char(today - 1, 'YYYY-MM-DD'),
+      opening_hours -> to_char(today - 1, 'dy')
     )) AS pair
-    WHERE (pair ->> 1)::time <= (pair ->> 0)::time AND wall::time < (pair ->> 1)::time
+    WHERE (pair ->> 1)::time <= (pair ->> 0)::time
+      AND moment < public.first_instant(time_zone, today + (pair ->> 1)::time)
   ))::int
-  FROM public.venues, timezone(time_zone, moment) AS wall
+  FROM public.venues, date(timezone(time_zone, moment)) AS today
   WHERE id = venue_id
 $$;
 --> statement-breakpoint
