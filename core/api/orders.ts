@@ -66,7 +66,8 @@ const order = z.object({
   updatedAt: instant,
   lines: z.array(orderLine),
   events: z.array(orderEvent),
-  refunds: z.array(lineRefund),
+  /** A reason is empty once the guest has deleted their account. */
+  refunds: z.array(lineRefund.extend({ reason: z.string() })),
 });
 export type Order = z.infer<typeof order>;
 

@@ -8,7 +8,8 @@ import { orderIsOpen, orders, walletTransactions } from '../db/schema';
 import { forgetGuestOrders } from '../orders/forget-guest';
 import { found, Refusal } from '../refusal';
 import { forgetGuestBookings } from '../reservations/forget-guest';
-import { announceBooking } from '../reservations/update-booking';
+import { ofGuest } from '../reservations/read-reservations';
+import { announceBooking, lockBookings } from '../reservations/update-booking';
 import { forgetGuestLedger } from '../wallet/forget-guest';
 import { lockWallet } from '../wallet/wallets';
 
@@ -23,6 +24,8 @@ export async function deleteAccount(context: ServerContext, profileId: string): 
       });
     }
 
+    // Whoever changes a booking locks it before its guest's profile. The other order would deadlock.
+    await lockBookings(tx, ofGuest(profileId));
     await lockProfile(tx, profileId);
     const bookings = await forgetGuestBookings(tx, profileId, context.now());
     await forgetGuestOrders(tx, profileId);
@@ -65,7 +68,7 @@ async function findBlocks(
   ) {
     blocks.push({
       kind: 'pending_top_up',
-      message: 'A top-up is still pending. One that you did not pay lapses in about 20 minutes.',
+      message: `A top-up is still pending. One that you did not pay lapses in about 20 minutes. If it stays, email ${settings.SUPPORT_EMAIL}.`,
     });
   }
   return blocks;
