@@ -6,5 +6,6 @@ export async function pruneCodes({ db, now }: Context): Promise<void> {
   for (const table of [emailChallenges, socialAttempts, socialGrants]) {
     await db.delete(table).where(lt(table.expiresAt, now()));
   }
-  await db.delete(rateLimits).where(lt(rateLimits.expire, now().getTime()));
+  // The limiter writes these by the machine's clock.
+  await db.delete(rateLimits).where(lt(rateLimits.expire, Date.now()));
 }

@@ -5,6 +5,7 @@ import type { Handlers } from '../http/handlers';
 import { changeEmail } from './change-email';
 import { sendEmailCode } from './email-codes';
 import { signInByEmail } from './email-sign-in';
+import { networkOf } from './network';
 import { editProfile, readProfile } from './profiles';
 import { storePushToken } from './push-token';
 import { replaceAvatar } from './replace-avatar';
@@ -14,7 +15,7 @@ import { exchangeSocialCode } from './social-sign-in';
 
 const withIp = <Body>(body: Body, request: Request): Body & { ip: string } => ({
   ...body,
-  ip: request.ip ?? '',
+  ip: networkOf(request.ip ?? ''),
 });
 
 export function accountRoutes(

@@ -14,6 +14,7 @@ import {
   venues,
 } from '../db/schema';
 import { Refusal, tooOften } from '../refusal';
+import { createTurns } from '../turns';
 import { type Schedule, scheduleColumns } from '../venues/schedule';
 
 const MAX_MISSES = 20;
@@ -75,12 +76,24 @@ const selectTable = prepared(
       ),
 );
 
+const inTurn = createTurns();
+
 /** The one way from a code to a table, for scanning and paying alike, so that guesses count in both. */
-export async function findTable(
-  { db, now }: Context,
+export function findTable(
+  context: Context,
   profileId: string,
   qrText: string,
   itemIds: string[] = [],
+): Promise<FoundTable> {
+  // Guesses sent all at once would otherwise be answered before any of them was counted.
+  return inTurn(profileId, () => findOrCountMiss(context, profileId, qrText, itemIds));
+}
+
+async function findOrCountMiss(
+  { db, now }: Context,
+  profileId: string,
+  qrText: string,
+  itemIds: string[],
 ): Promise<FoundTable> {
   const code = readTableQr(qrText);
   if (code) {

@@ -4,6 +4,7 @@ import { forgetPushToken } from '../accounts/push-token';
 import type { PushSender } from '../adapters/push/push-sender';
 import type { Context } from '../context';
 import { notices, profiles } from '../db/schema';
+import { createTurns } from '../turns';
 
 const BATCH = 50;
 const FIRST_RETRY_SECONDS = 10;
@@ -71,18 +72,14 @@ export async function pushDueNotices(context: Context, sender: PushSender): Prom
 
   // One subject's notices reach a phone in order; all others go side by side.
   const finished: string[] = [];
-  const queues = new Map<string, Promise<void>>();
-  for (const notice of claimed) {
-    const queue = `${notice.token} ${notice.subjectId}`;
-    const turn = queues.get(queue) ?? Promise.resolve();
-    queues.set(
-      queue,
-      turn.then(async () => {
+  const inTurn = createTurns();
+  await Promise.all(
+    claimed.map((notice) =>
+      inTurn(`${notice.token} ${notice.subjectId}`, async () => {
         if (await push(context, sender, notice)) finished.push(notice.id);
       }),
-    );
-  }
-  await Promise.all(queues.values());
+    ),
+  );
 
   if (finished.length > 0)
     await context.db.update(notices).set({ pushDueAt: null }).where(inArray(notices.id, finished));
