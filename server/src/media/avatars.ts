@@ -4,9 +4,12 @@ import type { MediaStore } from '../adapters/media/media-store';
 import { isAvatarKey, isMediaKey, objectNameOf } from './object-names';
 import { openImage, refuseDamagedImage } from './open-image';
 
+// Anyone with an account can upload, and a small file can unpack to hundreds of megabytes.
+const MAX_MEGAPIXELS = 25;
+
 /** Encoding afresh drops the metadata, which may say where the photo was taken. */
 export async function storeAvatar(media: MediaStore, bytes: Buffer): Promise<string> {
-  const image = await openImage(bytes, ['JPEG', 'PNG']);
+  const image = await openImage(bytes, ['JPEG', 'PNG'], MAX_MEGAPIXELS);
   const encoded = await image
     .resize(LIMITS.avatarPixels, LIMITS.avatarPixels, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: 85 })
