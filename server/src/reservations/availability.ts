@@ -60,18 +60,27 @@ export async function assertRoomFor(
   now: Date,
 ): Promise<void> {
   const night = nightOf(venue, wish.startsAt.getTime());
-  const [sameNight] = await tx
-    .select({ id: reservations.id })
+  const ownOthers = await tx
+    .select({
+      id: reservations.id,
+      night: reservations.night,
+      movingTo: reservations.changeStartsAt,
+    })
     .from(reservations)
     .where(
       and(
         eq(reservations.profileId, booking.profileId),
         eq(reservations.venueId, venue.id),
-        eq(reservations.night, night),
         reservationIsLive,
         booking.id ? ne(reservations.id, booking.id) : undefined,
       ),
     );
+  // A booking that asks to move holds seats on its new night too.
+  const sameNight = ownOthers.find(
+    (other) =>
+      other.night === night ||
+      (other.movingTo && nightOf(venue, other.movingTo.getTime()) === night),
+  );
   if (sameNight) {
     throw new Refusal(
       'already_booked',

@@ -90,8 +90,15 @@ export async function setReservationStatus(
       if (status === 'confirmed' || status === 'declined') assertStillAsked(booking, answer, now);
       if (change && status === 'confirmed') {
         const night = nightOf(venue, change.startsAt.getTime());
+        const arrivedAt = night === booking.night ? booking.arrivedAt : null;
         return {
-          set: { ...NO_CHANGE_ASKED, ...change, ...reminderStateFor(change, now), night },
+          set: {
+            ...NO_CHANGE_ASKED,
+            ...change,
+            ...reminderStateFor(change, now),
+            night,
+            arrivedAt,
+          },
           news: 'change_confirmed',
         };
       }
