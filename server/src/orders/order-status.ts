@@ -85,7 +85,10 @@ export function cancelOrder(
     const amountMinor = order.totalMinor - order.refundedMinor;
     await refundToWallet(tx, order, { amountMinor, reason: cancelReason, at });
 
-    const refund = `${formatMoney(order.totalMinor, context.currency)} is back in your wallet.`;
+    const refund =
+      amountMinor > 0
+        ? `${formatMoney(amountMinor, context.currency)} is back in your wallet.`
+        : 'There was nothing left to refund.';
     await recordStatus(tx, order, {
       status: 'cancelled',
       cancelReason,
