@@ -4,8 +4,9 @@ import { bodyOf, createClient } from './client';
 export const uniqueEmail = () => `guest-${randomUUID().slice(0, 8)}@bluehour.test`;
 
 /** Makes accounts the way real ones come to be: a mailed code, and card top-ups. */
-export function createPeople({ url, standIns, sql }) {
-  const nobody = createClient(url);
+export function createPeople({ url, standIns, sql, onReply = undefined }) {
+  const clientFor = (token?, serverUrl = url) => createClient(serverUrl, token, onReply);
+  const nobody = clientFor();
 
   async function codeSentTo(email) {
     const mail = await standIns.inbox.nextMail(email, { subject: /\d{6}/ });
@@ -18,17 +19,28 @@ export function createPeople({ url, standIns, sql }) {
     const { token, profile } = await bodyOf(
       nobody.post('/auth/email/verify', { challengeId, code }),
     );
-    const client = createClient(url, token);
+    const client = clientFor(token);
+
+    /** Leaves a top-up pending, and returns the processor's reference for it. */
+    async function startTopUp(amountMinor) {
+      const { checkoutUrl } = await bodyOf(client.post('/wallet/topups', { amountMinor }));
+      return standIns.cards.referenceOf(checkoutUrl);
+    }
+
     return {
       ...client,
       token,
       email,
       id: profile.id,
       balance: async () => (await bodyOf(client.get('/wallet'))).balanceMinor,
-      async topUp(amountMinor) {
-        const { checkoutUrl } = await bodyOf(client.post('/wallet/topups', { amountMinor }));
-        await standIns.cards.pay(standIns.cards.referenceOf(checkoutUrl));
-      },
+      startTopUp,
+      topUp: async (amountMinor) => standIns.cards.pay(await startTopUp(amountMinor)),
+      reserve: (venue, startsAt, more = {}, options?) =>
+        client.post(
+          '/reservations',
+          { venueId: venue.id, startsAt, partySize: 2, ...more },
+          options,
+        ),
     };
   }
 
@@ -48,5 +60,5 @@ export function createPeople({ url, standIns, sql }) {
     return person;
   }
 
-  return { nobody, codeSentTo, signIn, guest, staff };
+  return { clientFor, nobody, codeSentTo, signIn, guest, staff };
 }

@@ -13,7 +13,7 @@ import { createPeople } from './people';
 import { insertVenue } from './venues';
 
 /** The real server on a database of its own, with the stand-ins as its outside services. */
-export async function startStack(moreSettings = {}) {
+export async function startStack(moreSettings = {}, { onReply = undefined } = {}) {
   const database = await createThrowawayDatabase('test');
   const port = await findFreePort();
   const url = `http://127.0.0.1:${port}`;
@@ -48,7 +48,7 @@ export async function startStack(moreSettings = {}) {
     logLines,
     sql,
     context: server.context,
-    ...createPeople({ url, standIns, sql }),
+    ...createPeople({ url, standIns, sql, onReply }),
     venue: (columns?) => insertVenue(sql, columns),
     runTask: (name) => SCHEDULED_TASKS[name].run(server.context),
     async stop() {

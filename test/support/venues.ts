@@ -2,6 +2,8 @@ import { WEEKDAYS } from '@bluehour/core/opening-hours';
 
 export const everyDay = (...hours) => Object.fromEntries(WEEKDAYS.map((day) => [day, hours]));
 
+export const EVENINGS = { opening_hours: everyDay('18:00', '02:00') };
+
 const SIZES = [
   {
     name: 'Size',
