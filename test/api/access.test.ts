@@ -5,9 +5,9 @@ import { outcomeOf } from '../support/races';
 import { SAMPLE_CALLS, sendCall } from '../support/sample-calls';
 import { isFarewell, SCENE_TIME, setScene } from '../support/scenes';
 import { serve } from '../support/service';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 
 // Written out, so that opening a route to the world takes a change here too.
 const PUBLIC =

@@ -5,9 +5,9 @@ import { bodyOf } from '../support/client';
 import { storedFiles } from '../support/dump';
 import { avatarForm, plainImage } from '../support/images';
 import { atOnce, outcomeOf } from '../support/races';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let guest;
 
 beforeAll(async () => void (guest = await stack.guest()));

@@ -3,9 +3,9 @@ import { bodyOf } from '../support/client';
 import { openDoor } from '../support/door';
 import { outcomeOf } from '../support/races';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 const ORIGINAL = { status: 'confirmed', startsAt: friday('20:00'), partySize: 6 };
 const WISH = { startsAt: saturday('21:00'), partySize: 7 };
 let door, booking;

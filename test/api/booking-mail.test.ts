@@ -3,9 +3,9 @@ import ICAL from 'ical.js';
 import { beforeEach, expect, test } from 'vitest';
 import { openDoor } from '../support/door';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 const VENUE = { name: 'Salt, Lime; & Co\\', address_text: '1 Canal Row, Top 2\r\nVienna' };
 let door;
 

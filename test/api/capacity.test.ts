@@ -3,9 +3,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { openDoor } from '../support/door';
 import { atOnce, outcomeOf, tally } from '../support/races';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let door, rival, sixteen;
 
 // Twenty seats, of which sixteen are held from 20:00 to 22:00.

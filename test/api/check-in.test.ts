@@ -4,9 +4,9 @@ import { bodyOf } from '../support/client';
 import { openDoor } from '../support/door';
 import { outcomeOf } from '../support/races';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let door, booking;
 
 beforeEach(async () => {

@@ -3,10 +3,10 @@ import { describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { byName, expectDeclaredReply, ROUTES } from '../support/contract';
 import { sendCall } from '../support/sample-calls';
-import { useGoodCalls } from '../support/scenes';
-import { useStack } from '../support/use-stack';
+import { prepareGoodCalls } from '../support/scenes';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack({ CORS_ORIGINS: 'http://app.bluehour.test' });
+const stack = stackForFile({ CORS_ORIGINS: 'http://app.bluehour.test' });
 
 test('OpenAPI covers every route, with its token, key, body and reply', async () => {
   const { paths } = await bodyOf(stack.nobody.get('/openapi.json'));
@@ -34,7 +34,7 @@ test('OpenAPI covers every route, with its token, key, body and reply', async ()
 });
 
 describe('a real reply matches its declared schema, with no undeclared field', () => {
-  const goodCallFor = useGoodCalls(stack);
+  const goodCallFor = prepareGoodCalls(stack);
 
   test.each(byName(ROUTES))('%s', async (_, declared) => {
     const { caller, good } = await goodCallFor(declared);

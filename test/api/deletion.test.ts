@@ -8,10 +8,10 @@ import { outcomeOf, queueBehindLock, walletLock } from '../support/races';
 import { cancelAsStaff, refundLine, serve } from '../support/service';
 import { visitProvider } from '../support/social';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { lineOf } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 let door, bar, guest, staff;
 
 beforeEach(async () => {

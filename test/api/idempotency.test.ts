@@ -3,10 +3,10 @@ import { bodyOf } from '../support/client';
 import { atOnce, outcomeOf, tally } from '../support/races';
 import { refundLine } from '../support/service';
 import { friday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { lineOf } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 const sameKey = { key: 'one-tap' };
 let bar, guest;
 

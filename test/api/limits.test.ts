@@ -2,11 +2,11 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { atOnce, outcomeOf, tally } from '../support/races';
 import { friday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { lineOf } from '../support/venues';
 
 // The limits on sign-in codes are in sign-in.test.ts, and those on avatars in avatars.test.ts.
-const stack = useStack({ REQUESTS_PER_MINUTE: '100' });
+const stack = stackForFile({ REQUESTS_PER_MINUTE: '100' });
 let bar, guest, water;
 
 beforeEach(async () => {

@@ -3,11 +3,11 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { byName, ROUTES } from '../support/contract';
 import { sendCall } from '../support/sample-calls';
-import { useGoodCalls } from '../support/scenes';
-import { useStack } from '../support/use-stack';
+import { prepareGoodCalls } from '../support/scenes';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack({ REQUESTS_PER_MINUTE: '100000' });
-const goodCallFor = useGoodCalls(stack);
+const stack = stackForFile({ REQUESTS_PER_MINUTE: '100000' });
+const goodCallFor = prepareGoodCalls(stack);
 const SOME_ID = '00000000-0000-0000-0000-000000000000';
 
 const BAD_TEXT = [

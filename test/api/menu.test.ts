@@ -1,9 +1,9 @@
 import { typedCodeToQrText } from '@bluehour/core/table-code';
 import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let bar, guest;
 
 beforeAll(async () => void (guest = await stack.guest()));

@@ -7,10 +7,10 @@ import { createMoneyModel } from '../support/money-model';
 import { atOnce, outcomeOf } from '../support/races';
 import { cancelAsStaff, markOrder, refundLine } from '../support/service';
 import { cardEvent, postEvent } from '../support/top-ups';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { lineOf } from '../support/venues';
 
-const stack = useStack({ REQUESTS_PER_MINUTE: '100000' });
+const stack = stackForFile({ REQUESTS_PER_MINUTE: '100000' });
 
 const WEIGHTS = {
   startTopUp: 3,

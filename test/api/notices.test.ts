@@ -4,9 +4,9 @@ import { bodyOf } from '../support/client';
 import { openDoor } from '../support/door';
 import { markOrder, serve } from '../support/service';
 import { friday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let door, guest, staff, phone;
 
 async function registerPhone(person, platform = 'ios', token = randomUUID()) {

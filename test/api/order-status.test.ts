@@ -2,10 +2,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { atOnce, outcomeOf, queueBehindLock, tally, walletLock } from '../support/races';
 import { cancelAsStaff, markOrder, serve } from '../support/service';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { lineOf } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 let bar, guest, staff, order;
 
 beforeEach(async () => {

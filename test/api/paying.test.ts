@@ -2,10 +2,10 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { atOnce, outcomeOf, tally } from '../support/races';
 import { saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { EVENINGS, lineOf } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 let bar, guest;
 
 beforeEach(async () => {

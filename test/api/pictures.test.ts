@@ -2,9 +2,9 @@ import { storePicture } from '@bluehour/server/media/store-picture';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { plainImage } from '../support/images';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 
 test('a picture comes at the smallest stored width that covers the one asked for', async () => {
   const key = await storePicture(

@@ -5,10 +5,10 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { awkwardNights, quartersAround, setSchedule } from '../support/schedules';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { EVENINGS } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 
 describe('the database itself refuses', () => {
   let guest, order;

@@ -2,9 +2,9 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { uniqueEmail } from '../support/people';
 import { outcomeOf } from '../support/races';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let guest;
 
 beforeEach(async () => void (guest = await stack.guest()));

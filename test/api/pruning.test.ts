@@ -3,9 +3,9 @@ import { openDoor } from '../support/door';
 import { uniqueEmail } from '../support/people';
 import { atOnce, outcomeOf } from '../support/races';
 import { visitProvider } from '../support/social';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 const SHORT_LIVED = ['email_challenges', 'social_grants', 'table_code_misses'];
 const KEPT_A_MONTH = ['sessions', 'notices'];
 

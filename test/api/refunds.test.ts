@@ -2,11 +2,11 @@ import { runAudit } from '@bluehour/server/audit/run-audit';
 import { afterEach, beforeEach, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { atOnce, outcomeOf, queueBehindLock, tally, walletLock } from '../support/races';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { lineOf } from '../support/venues';
 import { cancelAsStaff, refundLine, serve } from '../support/service';
 
-const stack = useStack();
+const stack = stackForFile();
 let bar, guest, staff, order;
 
 // Three Negronis, a Cola and a tip: 42.00 of the guest's 50.00.

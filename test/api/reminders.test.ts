@@ -2,9 +2,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { openDoor } from '../support/door';
 import { atOnce } from '../support/races';
 import { friday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let door;
 
 beforeEach(async () => void (door = await openDoor(stack)));

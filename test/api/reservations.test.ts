@@ -3,9 +3,9 @@ import { bodyOf } from '../support/client';
 import { outcomeOf, tally } from '../support/races';
 import { friday, saturday } from '../support/times';
 import { openDoor } from '../support/door';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 const NOT_ANSWERED = { status: 'declined', statusReason: 'Not answered in time' };
 let bar, guest, staff, door;
 

@@ -3,10 +3,10 @@ import { bodyOf } from '../support/client';
 import { dumpTables } from '../support/dump';
 import { uniqueEmail } from '../support/people';
 import { atOnce, outcomeOf, tally } from '../support/races';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
 // Behind one proxy, so that a test can say which address a request came from.
-const stack = useStack({ TRUST_PROXY: '1' });
+const stack = stackForFile({ TRUST_PROXY: '1' });
 const DAY_MINUTES = 24 * 60;
 let email;
 

@@ -6,9 +6,9 @@ import { expect, test } from 'vitest';
 import { outcomeOf } from '../support/races';
 import { awkwardNights, quartersAround, setSchedule } from '../support/schedules';
 import { NEARBY_NIGHTS, watchTheClock } from '../support/slot-oracle';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 
 // The night itself, or 60 days before, so that both limits cut through it. The server's clock
 // ticks on, so it starts a minute past the hour, well clear of the next slot's limit.

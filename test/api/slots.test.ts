@@ -2,10 +2,10 @@ import { wallClock } from '@bluehour/core/wall-time';
 import { beforeEach, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { EVENINGS, everyDay } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 let guest;
 
 beforeEach(async () => void (guest = await stack.guest()));

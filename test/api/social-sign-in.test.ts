@@ -4,9 +4,9 @@ import { bodyOf } from '../support/client';
 import { uniqueEmail } from '../support/people';
 import { outcomeOf } from '../support/races';
 import { APP_ADDRESS, startQuery, visitProvider } from '../support/social';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack({ CORS_ORIGINS: 'http://app.bluehour.test' });
+const stack = stackForFile({ CORS_ORIGINS: 'http://app.bluehour.test' });
 const newPerson = () => ({ subject: randomUUID(), email: uniqueEmail(), name: 'Night Owl' });
 
 describe.each(['google', 'apple'])('signing in with %s', (provider) => {

@@ -6,10 +6,10 @@ import { bodyOf } from '../support/client';
 import { startServerProcess } from '../support/second-server';
 import { cancelAsStaff } from '../support/service';
 import { friday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
 // Every change is made through the stack's own server, and every socket is on another process.
-const stack = useStack();
+const stack = stackForFile();
 let other, bar, guest, staff;
 
 beforeAll(async () => {

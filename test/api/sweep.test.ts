@@ -1,9 +1,9 @@
 import { runAudit } from '@bluehour/server/audit/run-audit';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { topUpState } from '../support/top-ups';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let guest, cards, reference;
 
 beforeEach(async () => {

@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { cancelAsStaff, refundLine } from '../support/service';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { EVENINGS, lineOf } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 
 test("takings go by the venue's night, and their net is what guests are out of pocket", async () => {
   const bar = await stack.venue(EVENINGS);

@@ -3,9 +3,9 @@ import { beforeEach, expect, test } from 'vitest';
 import { TEST_CARDS } from '../../dev/stand-ins/start-stand-ins';
 import { bodyOf } from '../support/client';
 import { outcomeOf } from '../support/races';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let guest, cards;
 
 beforeEach(async () => {

@@ -2,10 +2,10 @@ import { beforeEach, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { atOnce } from '../support/races';
 import { friday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { lineOf } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 let guest;
 
 beforeEach(async () => {

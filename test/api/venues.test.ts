@@ -2,10 +2,10 @@ import { beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { bodyOf } from '../support/client';
 import { outcomeOf } from '../support/races';
 import { friday, saturday } from '../support/times';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 import { EVENINGS } from '../support/venues';
 
-const stack = useStack();
+const stack = stackForFile();
 const HERE = 'lat=48.2&lng=16.37';
 let guest;
 

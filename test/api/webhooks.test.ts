@@ -4,9 +4,9 @@ import { sign } from '../../dev/stand-ins/cards/merchant';
 import { bodyOf } from '../support/client';
 import { atOnce, outcomeOf, queueBehindLock, walletLock } from '../support/races';
 import { cardEvent, postEvent, topUpState } from '../support/top-ups';
-import { useStack } from '../support/use-stack';
+import { stackForFile } from '../support/stack-for-file';
 
-const stack = useStack();
+const stack = stackForFile();
 let guest, cards, reference;
 
 beforeEach(async () => {

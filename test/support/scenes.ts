@@ -25,7 +25,7 @@ export async function setScene(stack) {
 export const isFarewell = ({ route }) => ['POST /auth/sign-out', 'DELETE /me'].includes(route);
 
 /** Gives a route a request that succeeds and the caller for it, untouched by other routes' tests. */
-export function useGoodCalls(stack) {
+export function prepareGoodCalls(stack) {
   const scenes = new Map();
   beforeAll(async () => {
     const shared = await setScene(stack);

@@ -7,7 +7,7 @@ import { friday } from './times';
  * One stack for the calling test file. Every test starts on Friday at noon with all services up,
  * and every reply is held to its route's declaration.
  */
-export function useStack(settings = {}) {
+export function stackForFile(settings = {}) {
   const stack = {} as Awaited<ReturnType<typeof startStack>>;
 
   function reset() {
