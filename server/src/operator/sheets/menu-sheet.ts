@@ -43,7 +43,9 @@ function checkPriceHeading(heading: string, currency: Currency): void {
     if (/^(cents?|pence|minor)$/i.test(word))
       refuse(`write prices as guests read them, not in ${word}`);
     refuseForeignMark('this column', word, currency);
-    refuseForeignMark('this column', word.toUpperCase(), currency);
+    // "price_pln" names a currency, but "Price (cup)" is not in Cuban pesos.
+    if (heading === heading.toLowerCase())
+      refuseForeignMark('this column', word.toUpperCase(), currency);
   }
 }
 
@@ -56,6 +58,13 @@ function readAvailable(cell: CellReader<MenuField>): boolean | undefined {
     return isSoldOut === available ? refuse('this contradicts the "available" column') : isSoldOut;
   });
   return soldOut === undefined ? available : !soldOut;
+}
+
+/** In a comma file, a row that ends in an unquoted 3,80 has a price of 3 and a description of 80. */
+function readDescription(text: string, price: string, { digits }: Currency): string {
+  if (digits > 0 && /^\D*\d+$/.test(price) && /^\d\d? ?\p{Sc}?$/u.test(text))
+    refuse(`${quoted(text)} may be the end of the price. Write that with a decimal point.`);
+  return text;
 }
 
 function readDetails(
@@ -71,7 +80,6 @@ function readDetails(
       'priceMinor',
       filled((text) => readPrice(text, currency)),
     ),
-    description: cell('description', String),
     available: readAvailable(cell),
     ageRestricted: cell('ageRestricted', (text) => readYesNo(text, AGE_RESTRICTED)),
     allergens: cell('allergens', readLabels),
@@ -94,7 +102,7 @@ export function readItemDrafts(sheet: Sheet<MenuField>, sources: MenuSources): I
 
   const drafts = sheet.rows.map((row): Partial<ItemDraft> => {
     const cell = cellsOf(sheet, row);
-    const { size } = row.cells;
+    const { size, priceMinor: price = '' } = row.cells;
     const name = cell(
       'name',
       filled((text) => readName(size ? `${text} (${size})` : text)),
@@ -103,7 +111,10 @@ export function readItemDrafts(sheet: Sheet<MenuField>, sources: MenuSources): I
       ? cell('category', filled(readName))
       : name && cell('name', () => categoryFor(name));
     if (name && category) noteRepeat(row.line, nameKey(category, name), quoted(name));
-    return { category, name, ...readDetails(cell, sources) };
+    const description = cell('description', (text) =>
+      readDescription(text, price, sources.currency),
+    );
+    return { category, name, description, ...readDetails(cell, sources) };
   });
   refuseIfProblems(sheet);
   // With no problem, every required cell was read.

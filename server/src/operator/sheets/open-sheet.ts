@@ -25,16 +25,25 @@ function headerProblems({ line, headings, places, problems }: Header<string>): P
   }));
 }
 
+/** Whether an unquoted 3,80 may have become the two cells 3 and 80. */
+function maySplitNumber(cells: string[]): boolean {
+  return cells.some((cell, at) => /^\D*\d+$/.test(cell) && /^\d+\D*$/.test(cells[at + 1] ?? ''));
+}
+
 /** Why a row's cells cannot be matched to the headings, if they cannot. */
-function shapeProblem({ cells, hasStrayQuote }: CsvRow, header: Header<string>): string | null {
+function shapeProblem(row: CsvRow, { headings, separator }: Header<string>): string | null {
+  const { cells, hasStrayQuote } = row;
   if (hasStrayQuote) return 'a cell starts with a quotation mark but does not end with one';
-  const width = header.headings.length;
-  if (cells.length <= width) return null;
-  // Extra cells that are blank are harmless, unless 3,80 has become 3 and 80 and pushed them there.
-  const splitsNumber = header.separator === ',' && /\d,\d/.test(cells.join());
-  if (!splitsNumber && !cells.slice(width).some(Boolean)) return null;
-  const separator = header.separator === '\t' ? 'a tab' : `"${header.separator}"`;
-  return `it has ${cells.length} cells for ${width} headings. Put quotes around a cell that holds ${separator}.`;
+  const headed = headings.findLastIndex(Boolean) + 1;
+  const fillsPast = (width: number): boolean => cells.slice(width).some(Boolean);
+  // Extra cells that are blank, or under blank headings, are harmless unless they were pushed there.
+  const overflows =
+    separator === ',' && maySplitNumber(cells)
+      ? cells.length > headings.length || fillsPast(headed)
+      : fillsPast(headings.length);
+  if (!overflows) return null;
+  const mark = separator === '\t' ? 'a tab' : `"${separator}"`;
+  return `it has ${cells.length} cells for ${headed} headings. Put quotes around a cell that holds ${mark}.`;
 }
 
 function notesOn(header: Header<string>, body: CsvRow[]): string[] {

@@ -9,6 +9,11 @@ const UNGROUPED = /^(?<whole>\d*)(?:[.,](?<fraction>\d+))?$/;
 const GROUPED =
   /^(?<whole>[1-9]\d{0,2}(?<mark>[.,'’ ])\d{3}(?:\k<mark>\d{3})*)(?:(?!\k<mark>)[.,](?<fraction>\d+))?$/;
 const THOUSANDS_OR_DECIMALS = /^[1-9]\d{0,2}[.,]\d{3}$/;
+const SCIENTIFIC = /^\d([.,]\d+)?E[+-]\d\d$/;
+
+function inPlainFigures(text: string): string {
+  return SCIENTIFIC.test(text) ? String(Number(text.replace(',', '.'))) : text.normalize('NFKC');
+}
 
 function shapesFor(figures: string, text: string, currency: Currency): RegExp[] {
   if (!THOUSANDS_OR_DECIMALS.test(figures)) return [UNGROUPED, GROUPED];
@@ -23,7 +28,7 @@ export function readPrice(text: string, currency: Currency): number {
   const notAnAmount = (): never =>
     refuse(`${quoted(text)} is not an amount such as ${toDecimalText(380, currency)}`);
 
-  const [, before, figures, after] = MARKED_FIGURES.exec(text.normalize('NFKC')) ?? notAnAmount();
+  const [, before, figures, after] = MARKED_FIGURES.exec(inPlainFigures(text)) ?? notAnAmount();
   if (/[-−]/.test(before!)) refuse(`${quoted(text)} is below zero`);
   for (const mark of [before!.trim(), after!.trim()]) {
     if (!mark || isOwnMark(mark, currency)) continue;
