@@ -10,6 +10,8 @@ import { openMediaStore } from './adapters/media/drive-store';
 import { createGorush } from './adapters/push/gorush';
 import { createApp } from './app';
 import type { Context, ServerContext } from './context';
+import { STATEMENT_TIMEOUT_MS } from './db/database';
+import { prepareToDrain } from './drain';
 import { startJobs } from './jobs/start-jobs';
 import { listenForAnnouncements } from './live/listener';
 import { attachSockets } from './live/sockets';
@@ -52,7 +54,7 @@ export async function startServer(
     log,
     now,
     poolSize: settings.DATABASE_POOL_SIZE,
-    statementTimeoutMs: 10_000,
+    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
   });
   const context = await addAdapters(opened, settings);
 
@@ -61,6 +63,7 @@ export async function startServer(
     { requestTimeout: 60_000, keepAliveTimeout: 65_000 },
     createApp(context),
   );
+  const drain = prepareToDrain(http);
   const sockets = attachSockets(http, { log, findCaller: (token) => findCaller(context, token) });
   const pushLoop = settings.PUSH_GATEWAY_URL
     ? startPushLoop(
@@ -72,20 +75,22 @@ export async function startServer(
     sockets.deliver(announcements);
     pushLoop?.wake();
   });
-  const jobs = await startJobs(context);
 
   await once(http.listen(settings.PORT, settings.HOST), 'listening');
   log.info({ port: (http.address() as AddressInfo).port }, 'Bluehour is listening');
+  // Only now, so that a process whose port is taken does not exit with a job in its hands.
+  const jobs = startJobs(context);
 
   return {
     context,
     async stop() {
-      // A kept-alive connection would otherwise hold the server open after its last reply.
-      http.prependListener('request', (_, response) => response.setHeader('Connection', 'close'));
-      const sweep = setInterval(() => http.closeIdleConnections(), 50);
-      await sockets.closeWithServer();
-      clearInterval(sweep);
-      await Promise.all([listener.stop(), pushLoop?.stop(), jobs.stop()]);
+      await Promise.all([
+        sockets.closeWithServer(),
+        drain(),
+        listener.stop(),
+        pushLoop?.stop(),
+        jobs.stop(),
+      ]);
       await opened.close();
     },
   };

@@ -8,7 +8,37 @@ export type Executor = NodePgDatabase;
 export type Database = Executor & { $client: pg.Pool };
 
 export const CONNECT_TIMEOUT_MS = 5_000;
+export const STATEMENT_TIMEOUT_MS = 10_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
+// Closing the connection rolls back too, so a silent database is not waited for a second time.
+const ROLLBACK = { text: 'rollback', query_timeout: 1_000 };
+
+export function connectionTo(url: string): pg.ClientConfig {
+  return {
+    connectionString: url,
+    application_name: 'bluehour',
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    // The system's own default is two hours.
+    keepAliveInitialDelayMillis: 10_000,
+  };
+}
+
+export function openPool(config: pg.PoolConfig, onLost: (error: Error) => void): pg.Pool {
+  // Without both listeners, a dropped connection would end the process.
+  return new pg.Pool(config)
+    .on('error', () => {})
+    .on('connect', (client) => client.on('error', onLost));
+}
+
+/** A borrower whose query timed out may hand the dead connection back, as the job queue does. */
+function closeWhenHeldLong(pool: pg.Pool, limitMs: number): void {
+  const takenAt = new WeakMap<pg.PoolClient, number>();
+  pool.on('acquire', (client) => takenAt.set(client, performance.now()));
+  pool.on('release', (_error, client) => {
+    if (performance.now() - takenAt.get(client)! > limitMs) void client.end();
+  });
+}
 
 interface DatabaseOptions {
   url: string;
@@ -23,24 +53,20 @@ export function openDatabase({
   statementTimeoutMs,
   log,
 }: DatabaseOptions): Database {
-  const pool = new pg.Pool({
-    connectionString: url,
-    application_name: 'bluehour',
-    max: poolSize,
-    idleTimeoutMillis: 300_000,
-    keepAlive: true,
-    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-    statement_timeout: statementTimeoutMs,
-    // For a database that has gone silent and so cannot enforce its own timeout.
-    query_timeout: statementTimeoutMs + 2_000,
-    idle_in_transaction_session_timeout: statementTimeoutMs * 2,
-    options: '-c jit=off -c pg_trgm.word_similarity_threshold=0.4',
-  });
-  // Without both listeners, a dropped connection would end the process.
-  pool.on('error', () => {});
-  pool.on('connect', (client) => {
-    client.on('error', (err) => log.warn({ err }, 'Lost a database connection'));
-  });
+  const pool = openPool(
+    {
+      ...connectionTo(url),
+      max: poolSize,
+      idleTimeoutMillis: 300_000,
+      statement_timeout: statementTimeoutMs,
+      // For a database that has gone silent and so cannot enforce its own timeout.
+      query_timeout: statementTimeoutMs + 2_000,
+      idle_in_transaction_session_timeout: statementTimeoutMs * 2,
+      options: '-c jit=off -c pg_trgm.word_similarity_threshold=0.4',
+    },
+    (err) => log.warn({ err }, 'Lost a database connection'),
+  );
+  closeWhenHeldLong(pool, statementTimeoutMs);
   return drizzle(pool, DRIZZLE_OPTIONS);
 }
 
@@ -62,7 +88,7 @@ export async function inTransaction<Result>(
     await client.query('commit').catch(refuseAsUnavailable);
     return result;
   } catch (error) {
-    await client.query('rollback').catch(() => (broken = true));
+    await client.query({ ...ROLLBACK }).catch(() => (broken = true));
     throw error;
   } finally {
     client.release(broken);

@@ -1,77 +1,50 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import {
-  Logger as WorkerLogger,
-  parseCronItems,
-  run,
-  type Runner,
-  type TaskList,
-} from 'graphile-worker';
+import type { Pool } from 'pg';
 import type { ServerContext } from '../context';
-import { openDatabase } from '../db/database';
-import { QUEUED_TASKS, SCHEDULED_TASKS } from './tasks';
+import { openDatabase, STATEMENT_TIMEOUT_MS } from '../db/database';
+import { runJobs } from './run-jobs';
+import { releaseAbandonedJobs } from './upkeep';
 
-const CONCURRENCY = 4;
 const RESTART_MS = 2_000;
+const RELEASE_EVERY_MS = 10_000;
+// Enough for a job under way. After an outage the runner itself may be asleep for minutes.
+const STOP_LIMIT_MS = 15_000;
 
-function taskListFor(context: ServerContext): TaskList {
-  const tasks: TaskList = {};
-  for (const [name, task] of Object.entries(SCHEDULED_TASKS)) tasks[name] = () => task.run(context);
-  for (const [name, task] of Object.entries(QUEUED_TASKS))
-    tasks[name] = (payload) => task(context, payload as never);
-  return tasks;
+/** Ending a pool drops the statements in its queue, and the last job's outcome may be among them. */
+async function endAfterQueue(pool: Pool): Promise<void> {
+  await pool.query('select').catch(() => {});
+  await pool.end();
 }
 
 /** Every process runs this. The queue is in PostgreSQL, which hands each job to one of them. */
-export async function startJobs(context: ServerContext): Promise<{ stop(): Promise<void> }> {
+export function startJobs(context: ServerContext): { stop(): Promise<void> } {
   const { log, settings } = context;
   // The queue keeps one connection to listen on, which must not come out of the requests' pool.
-  const { $client: pgPool } = openDatabase({
+  const { $client: pool } = openDatabase({
     url: settings.DATABASE_URL,
     poolSize: 2,
-    statementTimeoutMs: 10_000,
+    statementTimeoutMs: STATEMENT_TIMEOUT_MS,
     log,
   });
+  const stopping = new AbortController();
+  const { signal } = stopping;
 
-  const startRunner = (): Promise<Runner> =>
-    run({
-      pgPool,
-      concurrency: CONCURRENCY,
-      noHandleSignals: true,
-      taskList: taskListFor(context),
-      // A scheduled job that fails is not retried: its next turn does the same work.
-      parsedCronItems: parseCronItems(
-        Object.entries(SCHEDULED_TASKS).map(([task, { cron }]) => ({
-          task,
-          match: cron,
-          options: { maxAttempts: 1, jobKey: task },
-        })),
-      ),
-      // Only the first line: the rest of a failed query's message is its values.
-      logger: new WorkerLogger(
-        () => (level, message) =>
-          log[String(level) === 'error' ? 'error' : 'debug'](message.split('\n', 1)[0]),
-      ),
-    });
-
-  let runner = await startRunner();
-  let stopped = false;
-
-  // A long database outage makes the runner give up, and nobody should have to restart us for that.
-  async function supervise(): Promise<void> {
-    while (!stopped) {
-      await runner.promise.catch((err: unknown) => log.error({ err }, 'The job runner stopped'));
-      await sleep(RESTART_MS, undefined, { ref: false });
-      if (!stopped) runner = await startRunner().catch(() => runner);
+  async function repeat(work: () => Promise<void>, pauseMs: number): Promise<void> {
+    while (!signal.aborted) {
+      await work().catch((err: unknown) => log.warn({ err }, 'Could not reach the job queue'));
+      await sleep(pauseMs, undefined, { signal }).catch(() => {});
     }
   }
-  void supervise();
+
+  const finished = Promise.all([
+    repeat(() => runJobs(context, pool, signal), RESTART_MS),
+    repeat(() => releaseAbandonedJobs(context), RELEASE_EVERY_MS),
+  ]).then(() => endAfterQueue(pool));
 
   return {
     async stop() {
-      stopped = true;
-      // It refuses only when it has stopped already.
-      await runner.stop().catch(() => {});
-      await pgPool.end();
+      stopping.abort();
+      await Promise.race([finished, sleep(STOP_LIMIT_MS, undefined, { ref: false })]);
     },
   };
 }

@@ -11,11 +11,14 @@ import { declineUnanswered } from '../reservations/decline-unanswered';
 import { sendReminders } from '../reservations/reminders';
 import { refreshTrending } from '../venues/trending';
 import { sweepTopUps } from '../wallet/sweep-top-ups';
+import { pruneFailedJobs } from './upkeep';
 
 interface ScheduledTask {
   cron: string;
   run(context: ServerContext): Promise<void>;
 }
+
+const PRUNERS = [pruneCodes, pruneSessions, pruneTableCodeMisses, pruneNotices, pruneFailedJobs];
 
 export const SCHEDULED_TASKS = {
   'decline-unanswered': { cron: '* * * * *', run: declineUnanswered },
@@ -25,8 +28,7 @@ export const SCHEDULED_TASKS = {
   prune: {
     cron: '7 * * * *',
     async run(context) {
-      for (const prune of [pruneCodes, pruneSessions, pruneTableCodeMisses, pruneNotices])
-        await prune(context);
+      for (const prune of PRUNERS) await prune(context);
     },
   },
 } satisfies Record<string, ScheduledTask>;

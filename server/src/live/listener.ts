@@ -1,10 +1,11 @@
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Announcement } from '../context';
-import { CONNECT_TIMEOUT_MS } from '../db/database';
+import { CONNECT_TIMEOUT_MS, connectionTo } from '../db/database';
 import { ANNOUNCEMENT_CHANNEL } from './announcer';
 
 const RECONNECT_MS = 1_000;
+const HEARTBEAT_MS = 5_000;
 
 /** Hears every process's announcements on a connection of its own, which it reopens when lost. */
 export async function listenForAnnouncements(
@@ -18,9 +19,7 @@ export async function listenForAnnouncements(
   async function connect(): Promise<void> {
     if (stopped) return;
     const attempt = new pg.Client({
-      connectionString,
-      keepAlive: true,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      ...connectionTo(connectionString),
       query_timeout: CONNECT_TIMEOUT_MS,
     });
     client = attempt;
@@ -29,7 +28,12 @@ export async function listenForAnnouncements(
       void attempt.end();
     };
     attempt.on('error', giveUp);
-    attempt.once('end', () => setTimeout(connect, RECONNECT_MS).unref());
+    // A connection that only listens cannot tell a quiet night from a database that has vanished.
+    const heartbeat = setInterval(() => attempt.query('select').catch(giveUp), HEARTBEAT_MS);
+    attempt.once('end', () => {
+      clearInterval(heartbeat);
+      setTimeout(connect, RECONNECT_MS).unref();
+    });
     attempt.on('notification', ({ payload }) => {
       try {
         onAnnouncements(JSON.parse(payload ?? '') as Announcement[]);
