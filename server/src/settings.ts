@@ -1,3 +1,4 @@
+import { createPrivateKey } from 'node:crypto';
 import { z } from 'zod';
 
 const required = z.string({ error: 'is required' });
@@ -19,20 +20,32 @@ const json = z.string().transform((value, context): unknown => {
   }
 });
 
+const privateKey = z.string().refine((pem) => {
+  try {
+    return createPrivateKey(pem).asymmetricKeyType === 'ec';
+  } catch {
+    return false;
+  }
+}, 'must be the text of the .p8 file');
+
 const oidcProvider = z
   .object({
-    id: z.string().regex(/^[a-z\d-]+$/),
-    name: z.string().min(1),
-    issuer: z.url(),
-    clientId: z.string().min(1),
+    id: required.regex(/^[a-z\d-]+$/, 'must be lower-case letters, digits and hyphens'),
+    name: required.min(1),
+    issuer: address(/^https?$/, 'https://host'),
+    clientId: required.min(1),
     clientSecret: z.string().optional(),
-    apple: z.object({ teamId: z.string(), keyId: z.string(), privateKey: z.string() }).optional(),
+    apple: z.object({ teamId: required, keyId: required, privateKey }).optional(),
     pkce: z.boolean().default(true),
   })
   .refine((provider) => provider.clientSecret ?? provider.apple, 'needs clientSecret or apple');
 
 export const databaseSettings = z.object({
-  DATABASE_URL: required.regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  DATABASE_URL: required.refine(
+    // PostgreSQL's addresses, unlike others, may name a user and no host.
+    (url) => /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@host/')),
+    'must be an address such as postgres://user:password@host/database',
+  ),
   CURRENCY: required
     .toUpperCase()
     .refine(
@@ -77,19 +90,37 @@ export const serverSettings = databaseSettings
     CARD_PROFILE_ID: z.string().optional(),
     CARD_ALLOW_TEST_CONNECTORS: z.stringbool('must be true or false').default(false),
     PUSH_GATEWAY_URL: webAddress.optional(),
-    APP_ID: z.string().default('app.bluehour'),
-    OIDC_PROVIDERS: json.pipe(z.array(oidcProvider)).default([]),
+    APP_ID: z
+      .string()
+      .regex(/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/, 'must look like com.example.app')
+      .default('app.bluehour'),
+    OIDC_PROVIDERS: json
+      .pipe(
+        z
+          .array(oidcProvider)
+          .refine(
+            (list) => new Set(list.map(({ id }) => id)).size === list.length,
+            'repeats an id',
+          ),
+      )
+      .default([]),
     CORS_ORIGINS: z
       .string()
-      .transform((list) => list.split(',').map((origin) => origin.trim()))
-      .pipe(z.array(webAddress))
+      .transform((list) => list.split(/[\s,]+/).filter(Boolean))
+      // Browsers send an origin in exactly this form, and it is compared as text.
+      .pipe(z.array(webAddress.transform((url) => new URL(url).origin)))
       .default([]),
     PORT: wholeNumber(0).max(65_535, 'must be at most 65535').default(4000),
     HOST: z.string().optional(),
     TRUST_PROXY: wholeNumber(0).default(0),
     REQUESTS_PER_MINUTE: wholeNumber(1).default(600),
     DATABASE_POOL_SIZE: wholeNumber(1).default(10),
-    LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+    LOG_LEVEL: z
+      .enum(
+        ['debug', 'info', 'warn', 'error', 'silent'],
+        'must be debug, info, warn, error or silent',
+      )
+      .default('info'),
   })
   .and(mediaSettings);
 export type ServerSettings = z.infer<typeof serverSettings>;
