@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { Disk } from 'flydrive';
 import { FSDriver } from 'flydrive/drivers/fs';
 import type { DriverContract } from 'flydrive/types';
+import { z } from 'zod';
 import { Refusal } from '../../refusal';
 import type { MediaSettings } from '../../settings';
 import type { MediaStore } from './media-store';
@@ -26,12 +27,20 @@ async function openDriver(settings: MediaSettings): Promise<DriverContract> {
     maxAttempts: 2,
     requestHandler: {
       connectionTimeout: 2_000,
-      requestTimeout: 8_000,
+      requestTimeout: 5_000,
       throwOnRequestTimeout: true,
-      socketTimeout: 8_000,
+      socketTimeout: 5_000,
     },
   });
 }
+
+// A bucket that does not exist is a 404 too, but is a fault to report rather than a missing photo.
+const noSuchObject = z.object({
+  cause: z.union([
+    z.object({ code: z.literal('ENOENT') }),
+    z.object({ name: z.literal('NoSuchKey') }),
+  ]),
+});
 
 function refuse(cause: unknown): never {
   throw new Refusal('unavailable', 'Photos cannot be stored or read right now. Try again.', {
@@ -42,15 +51,14 @@ function refuse(cause: unknown): never {
 /** A folder, or any S3-compatible bucket. */
 export async function openMediaStore(settings: MediaSettings): Promise<MediaStore> {
   const disk = new Disk(await openDriver(settings));
-  const has = (name: string): Promise<boolean> => disk.exists(name).catch(refuse);
   return {
-    has,
+    has: (name) => disk.exists(name).catch(refuse),
     write: (name, bytes, contentType) => disk.put(name, bytes, { contentType }).catch(refuse),
     remove: (name) => disk.delete(name).catch(refuse),
     read: (name) =>
       disk.getBytes(name).then(
         (bytes) => Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength),
-        async (cause: unknown) => ((await has(name)) ? refuse(cause) : null),
+        (error: unknown) => (noSuchObject.safeParse(error).success ? null : refuse(error)),
       ),
   };
 }
