@@ -54,6 +54,8 @@ export default defineConfig(
     rules: {
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      // Playwright reads a fixture's needs from its parameter pattern, even an empty one.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // The type checker does these, in a fraction of the time.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -1,0 +1,55 @@
+import type { Seat } from '@bluehour/core/api/menus';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Visit } from '@/types/visit';
+
+export type Visits = Record<string, Visit>;
+
+/** One account's tables and carts, by venue, kept on the device. */
+export interface VisitStore {
+  read(): Visits;
+  subscribe(listener: () => void): () => void;
+  /** Another table of the same venue takes the cart with it. */
+  sitAt(seat: Seat, tableCode: string, now: number): void;
+  update(venueId: string, change: Partial<Visit>): void;
+  /** Resolves once all changes so far are on disk, and rejects if they cannot be written. */
+  saved(): Promise<void>;
+}
+
+const NEW_CART = { lines: [], note: '', tipPercent: 0, paymentKey: null, paymentInDoubt: false };
+
+export async function openVisitStore(profileId: string): Promise<VisitStore> {
+  const storageKey = `visits:${profileId}`;
+  const listeners = new Set<() => void>();
+  let visits: Visits = JSON.parse((await AsyncStorage.getItem(storageKey)) ?? '{}');
+  let lastWrite = Promise.resolve();
+
+  function put(visit: Visit): void {
+    visits = { ...visits, [visit.venue.id]: visit };
+    lastWrite = AsyncStorage.setItem(storageKey, JSON.stringify(visits));
+    // The cart still works from memory. Paying, which needs the write, asks `saved`.
+    lastWrite.catch(() => {});
+    listeners.forEach((listener) => listener());
+  }
+
+  return {
+    read: () => visits,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    sitAt: (seat, tableCode, now) =>
+      put({
+        ...NEW_CART,
+        ...visits[seat.venue.id],
+        ...seat,
+        tableCode,
+        scannedAt: now,
+        confirmedAt: now,
+      }),
+    update(venueId, change) {
+      const visit = visits[venueId];
+      if (visit) put({ ...visit, ...change });
+    },
+    saved: () => lastWrite,
+  };
+}
