@@ -1,0 +1,121 @@
+import BottomSheet, {
+  type BottomSheetBackgroundProps,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, PHONE_WIDTH, RADIUS } from '@/constants/layout';
+import { themedStyles } from '@/hooks/theme';
+import { AppText } from './AppText';
+import { DiscardDialog } from './ConfirmDialog';
+import { IconButton } from './IconButton';
+import { Column, Hairline, Row } from './Layout';
+import { SheetLayer } from './SheetLayer';
+
+const LEAVE_MS = 250;
+
+export const InsideSheet = createContext(false);
+
+interface SheetProps {
+  title: string;
+  /** Called once it has left the screen. Stop rendering it then. */
+  onClose(): void;
+  /** Its job is done, so it slides away. */
+  done?: boolean;
+  /** It holds typed text, so closing asks first. */
+  unsaved?: boolean;
+  children: ReactNode;
+}
+
+// The library's own handle and background announce themselves as sliders.
+function Background({ style }: BottomSheetBackgroundProps): ReactNode {
+  return <View style={[style, useStyles().background]} />;
+}
+
+function Handle(): ReactNode {
+  return <View style={useStyles().handle} />;
+}
+
+export function Sheet({ title, onClose, done, unsaved, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sideMargin = Math.max(0, (useWindowDimensions().width - PHONE_WIDTH) / 2);
+  const sheet = useRef<BottomSheet>(null);
+  const [stage, setStage] = useState<'open' | 'asking' | 'dismissed'>('open');
+  const openness = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: openness.get() + 1 }));
+
+  const leaving = done || stage === 'dismissed';
+  const onLeft = useEffectEvent(onClose);
+  useEffect(() => {
+    if (!leaving) return;
+    Keyboard.dismiss();
+    sheet.current?.forceClose({ duration: LEAVE_MS });
+    // The library reports nothing when it is closed before it has finished opening.
+    const timer = setTimeout(() => onLeft(), LEAVE_MS);
+    return () => clearTimeout(timer);
+  }, [leaving]);
+
+  const requestClose = (): void => setStage(unsaved && !done ? 'asking' : 'dismissed');
+
+  return (
+    <SheetLayer label={title} onRequestClose={requestClose}>
+      <Animated.View
+        style={[styles.scrim, fade]}
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={requestClose}
+      />
+      <BottomSheet
+        ref={sheet}
+        animatedIndex={openness}
+        onClose={onClose}
+        enablePanDownToClose={!unsaved}
+        topInset={insets.top + 24}
+        keyboardBlurBehavior="restore"
+        overDragResistanceFactor={0}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        style={{ marginHorizontal: sideMargin }}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Row style={styles.header}>
+            <AppText variant="title" heading={2} fill>
+              {title}
+            </AppText>
+            <IconButton icon="close" label="Close" onPress={requestClose} />
+          </Row>
+          <Hairline />
+          <Column gap={16} style={{ padding: GUTTER, paddingBottom: GUTTER + insets.bottom }}>
+            <InsideSheet value>{children}</InsideSheet>
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+      {stage === 'asking' && (
+        <DiscardDialog onKeep={() => setStage('open')} onDiscard={() => setStage('dismissed')} />
+      )}
+    </SheetLayer>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  background: {
+    borderTopLeftRadius: RADIUS.feature,
+    borderTopRightRadius: RADIUS.feature,
+    backgroundColor: colors.surface,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    borderRadius: 2,
+    backgroundColor: colors.strongLine,
+  },
+  header: { paddingLeft: GUTTER, paddingRight: 6, paddingVertical: 4 },
+}));
