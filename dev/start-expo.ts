@@ -2,6 +2,7 @@ import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { type Addresses, PORTS } from './addresses';
+import { EXPO_OFFLINE } from './export-app';
 
 export interface ExpoServer {
   /** False when the app does not compile. Expo prints why, and tries again on the next load. */
@@ -35,10 +36,7 @@ export function startExpo({ onLan, host, api, devServices, staffApp }: Addresses
     stdio: ['ignore', 'pipe', 'inherit', 'ipc'],
     env: {
       ...process.env,
-      EXPO_OFFLINE: '1',
-      EXPO_NO_TELEMETRY: '1',
-      // Otherwise it downloads its debugger.
-      EXPO_UNSTABLE_HEADLESS: '1',
+      ...EXPO_OFFLINE,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       API_URL: api,
       DEV_SERVICES_URL: devServices,

@@ -1,0 +1,45 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { PHONE_WIDTH } from '@/constants/layout';
+import type { RootStackParams } from '@/types/navigation';
+import { ReserveScreen } from './bookings/ReserveScreen';
+import { VenueScreen } from './discover/VenueScreen';
+import { GuestTabs } from './GuestTabs';
+import { NoticesScreen } from './notices/NoticesScreen';
+import { CheckoutScreen } from './ordering/CheckoutScreen';
+import { MenuScreen } from './ordering/MenuScreen';
+import { OrderListScreen } from './ordering/OrderListScreen';
+import { TrackingScreen } from './ordering/TrackingScreen';
+import { CheckInScreen } from './staff/CheckInScreen';
+import { StaffTabs } from './StaffTabs';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+/** Staff land in staff mode. When their flag is revoked, its screens go and the guest tabs take over. */
+export function RootNavigator({ staffVenueId }: { staffVenueId: string | null }): ReactNode {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {staffVenueId !== null && (
+        <Stack.Group navigationKey={staffVenueId}>
+          <Stack.Screen name="Staff" component={StaffTabs} />
+          <Stack.Screen name="CheckIn" component={CheckInScreen} />
+        </Stack.Group>
+      )}
+      <Stack.Group screenOptions={{ contentStyle: styles.phoneColumn }}>
+        <Stack.Screen name="Guest" component={GuestTabs} />
+        <Stack.Screen name="Venue" component={VenueScreen} />
+        <Stack.Screen name="Reserve" component={ReserveScreen} />
+        <Stack.Screen name="Menu" component={MenuScreen} />
+        <Stack.Screen name="Checkout" component={CheckoutScreen} />
+        <Stack.Screen name="Order" component={TrackingScreen} />
+        <Stack.Screen name="Orders" component={OrderListScreen} />
+        <Stack.Screen name="Notices" component={NoticesScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  phoneColumn: { width: '100%', maxWidth: PHONE_WIDTH, alignSelf: 'center' },
+});

@@ -1,0 +1,98 @@
+import { PortalProvider } from '@gorhom/portal';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type LinkingOptions,
+  NavigationContainer,
+  type NavigationContainerRef,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
+import { Column } from '@/components/ui/Layout';
+import { NotLoaded } from '@/components/ui/NotLoaded';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { CardCheckoutHost } from '@/components/wallet/CardCheckoutHost';
+import { CurrencyContext } from '@/contexts/currency';
+import { LiveProvider } from '@/contexts/live';
+import { useDeployment } from '@/hooks/deployment';
+import { useNoticeBanners, usePushRegistration } from '@/hooks/notice-delivery';
+import { useOwnProfile } from '@/hooks/profile';
+import { usePalette, useThemeName } from '@/hooks/theme';
+import type { RootStackParams } from '@/types/navigation';
+import { RootNavigator } from './RootNavigator';
+
+// Only so that a browser's Back button works. The path stays "/", so any static host can serve it.
+const BROWSER_HISTORY: LinkingOptions<RootStackParams> = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getPathFromState: ({ routes }) => (routes.length > 1 ? `/?step=${routes.length - 1}` : '/'),
+  getStateFromPath: () => undefined,
+};
+
+export function SignedInApp(): ReactNode {
+  const deployment = useDeployment();
+  const { staffVenueId } = useOwnProfile();
+  const colors = usePalette();
+  const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
+  const navigation = useNavigationContainerRef<RootStackParams>();
+  const [navigationReady, setNavigationReady] = useState(false);
+
+  if (!deployment.data) {
+    return (
+      <Column fill centered>
+        <NotLoaded query={deployment} cards={0} />
+      </Column>
+    );
+  }
+  const { currency: code, currencySymbol: symbol, currencyDigits: digits } = deployment.data;
+  const theme = {
+    ...baseTheme,
+    colors: {
+      ...baseTheme.colors,
+      primary: colors.accent,
+      background: colors.page,
+      card: colors.surface,
+      border: colors.line,
+    },
+  };
+
+  return (
+    <CurrencyContext value={{ code, symbol, digits }}>
+      <LiveProvider staffVenueId={staffVenueId}>
+        <NavigationContainer
+          ref={navigation}
+          theme={theme}
+          linking={BROWSER_HISTORY}
+          documentTitle={{ enabled: false }}
+          onReady={() => setNavigationReady(true)}
+        >
+          <ToastHost>
+            <CardCheckoutHost>
+              <PortalProvider>
+                <RootNavigator staffVenueId={staffVenueId} />
+              </PortalProvider>
+            </CardCheckoutHost>
+            {navigationReady && <NoticeDelivery navigation={navigation} />}
+          </ToastHost>
+        </NavigationContainer>
+      </LiveProvider>
+    </CurrencyContext>
+  );
+}
+
+function NoticeDelivery({
+  navigation,
+}: {
+  navigation: NavigationContainerRef<RootStackParams>;
+}): null {
+  usePushRegistration();
+  // A banner would only cover the screen that already shows its news.
+  useNoticeBanners(({ kind, id }) => {
+    const route = navigation.getCurrentRoute();
+    return kind === 'staff_order'
+      ? route?.name === 'Queue'
+      : route?.name === 'Order' && route.params.orderId === id;
+  });
+  return null;
+}
