@@ -87,6 +87,7 @@ describe.each(byName(ROUTES.filter(({ path }) => !PUBLIC.test(path))))('%s', (_,
       const { guest, order, booking, payment } = scene;
       for (const secret of [guest.id, guest.email, order.id, booking.id, payment.id])
         expect(JSON.stringify(reply.body)).not.toContain(secret);
+      // Takings hold no ids, but would name the scene's drink and the 24.00 paid for two.
       if (declared.access === 'staff')
         expect(JSON.stringify(reply.body)).not.toMatch(/Negroni|2400/);
     }

@@ -1,16 +1,12 @@
 import { runAudit } from '@bluehour/server/audit/run-audit';
 import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
-import { topUpState } from '../support/top-ups';
+import { leaveTopUpPending, topUpState } from '../support/top-ups';
 import { stackForFile } from '../support/stack-for-file';
 
 const stack = stackForFile();
 let guest, cards, reference;
 
-beforeEach(async () => {
-  cards = stack.standIns.cards;
-  guest = await stack.guest();
-  reference = await guest.startTopUp(2000);
-});
+beforeEach(async () => void ({ guest, cards, reference } = await leaveTopUpPending(stack)));
 
 async function sweepAfter(minutes) {
   stack.clock.advanceMinutes(minutes);

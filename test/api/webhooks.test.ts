@@ -3,17 +3,13 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { sign } from '../../dev/stand-ins/cards/merchant';
 import { bodyOf } from '../support/client';
 import { atOnce, outcomeOf, queueBehindLock, walletLock } from '../support/races';
-import { cardEvent, postEvent, topUpState } from '../support/top-ups';
+import { cardEvent, leaveTopUpPending, postEvent, topUpState } from '../support/top-ups';
 import { stackForFile } from '../support/stack-for-file';
 
 const stack = stackForFile();
 let guest, cards, reference;
 
-beforeEach(async () => {
-  cards = stack.standIns.cards;
-  guest = await stack.guest();
-  reference = await guest.startTopUp(2000);
-});
+beforeEach(async () => void ({ guest, cards, reference } = await leaveTopUpPending(stack)));
 
 const successEvent = (paid = reference) => cardEvent(paid, 'succeeded', 2000);
 const post = (event, signature?) => postEvent(stack, event, signature);

@@ -1,5 +1,11 @@
 import { sign } from '../../dev/stand-ins/cards/merchant';
 
+/** A new guest who has opened a checkout for 20.00. */
+export async function leaveTopUpPending(stack) {
+  const guest = await stack.guest();
+  return { guest, cards: stack.standIns.cards, reference: await guest.startTopUp(2000) };
+}
+
 /** A top-up's status, and the alert that it holds for the operator. */
 export async function topUpState(stack, reference) {
   const [row] = await stack.sql(
