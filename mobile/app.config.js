@@ -4,6 +4,36 @@ const appId = process.env.APP_ID || 'app.bluehour';
 const cameraPermission =
   'Bluehour uses the camera to scan the code on your table and to take a profile photo.';
 
+// Expo's template and our libraries would merge these into the Android manifest.
+const unusedPermissions = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  // The rest come with Gradle dependencies, so prebuild does not show them.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // A count on the app's icon, for each maker's launcher.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 // Relative to whichever project uses this config, since the dev entry shares it.
 module.exports = ({ projectRoot }) => {
   const image = (name) =>
@@ -32,9 +62,7 @@ module.exports = ({ projectRoot }) => {
         backgroundImage: image('adaptive-background'),
         monochromeImage: image('adaptive-monochrome'),
       },
-      blockedPermissions: ['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'].map(
-        (name) => `android.permission.${name}`,
-      ),
+      blockedPermissions: unusedPermissions,
     },
     web: { output: 'single', favicon: image('favicon'), themeColor: '#2563EB' },
     plugins: [
@@ -58,6 +86,7 @@ module.exports = ({ projectRoot }) => {
             'Bluehour uses your location to show the venues nearest to you.',
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
         },
       ],
       [
