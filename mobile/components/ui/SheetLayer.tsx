@@ -1,6 +1,7 @@
 import { Portal } from '@gorhom/portal';
-import { type ReactNode, useEffect } from 'react';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactNode, useEffect, useId } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 export interface SheetLayerProps {
   label: string;
@@ -9,7 +10,17 @@ export interface SheetLayerProps {
 }
 
 /** Lifts a sheet above the tabs. Not a native modal, so dialogs and pickers can still open over it. */
-export function SheetLayer({ onRequestClose, children }: SheetLayerProps): ReactNode {
+export function SheetLayer(props: SheetLayerProps): ReactNode {
+  // A tapped notice can open another screen, which the sheet would otherwise cover.
+  return useIsFocused() && <FrontLayer {...props} />;
+}
+
+function FrontLayer({ onRequestClose, children }: SheetLayerProps): ReactNode {
+  // The portal's host sets no keys, so the next sheet would inherit this one's closed position.
+  const key = useId();
+
+  // A sheet rises only for its own fields, and would open behind another's keyboard.
+  useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onRequestClose();
@@ -20,7 +31,12 @@ export function SheetLayer({ onRequestClose, children }: SheetLayerProps): React
 
   return (
     <Portal>
-      <View aria-modal onAccessibilityEscape={onRequestClose} style={StyleSheet.absoluteFill}>
+      <View
+        key={key}
+        accessibilityViewIsModal
+        onAccessibilityEscape={onRequestClose}
+        style={StyleSheet.absoluteFill}
+      >
         {children}
       </View>
     </Portal>
