@@ -1,9 +1,8 @@
 import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { Alert, KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { WebView } from 'react-native-webview';
 import { AppText } from '@/components/ui/AppText';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Spinner } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
@@ -24,14 +23,30 @@ export function useCardPage(): CardPageControl {
   };
 }
 
+// iOS checks frames against this list too, and the default would refuse a form's inline ones.
+const PAGE_ORIGINS = ['http://*', 'https://*', 'about:srcdoc'];
+
 const isReturnAddress = (url: string): boolean =>
   /^[^?#]*\/wallet\/topups\/return([?#]|$)/.test(url);
 
 function CardPage({ url, onClose }: { url: string; onClose(): void }): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [asking, setAsking] = useState(false);
   const [attempt, setAttempt] = useState(0);
+  const reload = (): void => setAttempt(attempt + 1);
+
+  // The system's alert: when two modals close at once, iOS leaves the lower one on the screen.
+  function askToLeave(): void {
+    Alert.alert(
+      'Leave the card page?',
+      'If you have already paid, the money will still reach your wallet.',
+      [
+        { text: 'Stay', style: 'cancel' },
+        { text: 'Leave', style: 'destructive', onPress: onClose },
+      ],
+      { cancelable: true },
+    );
+  }
 
   // Any other address is allowed, since 3-D Secure visits the guest's bank.
   function allowUnlessFinished({ url: next }: { url: string }): boolean {
@@ -45,19 +60,19 @@ function CardPage({ url, onClose }: { url: string; onClose(): void }): ReactNode
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={() => setAsking(true)}
+      onRequestClose={askToLeave}
     >
       <KeyboardAvoidingView
         enabled={Platform.OS === 'android'}
         behavior="padding"
-        style={styles.page}
+        style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
       >
         <Row gap={12} style={[styles.header, { marginTop: insets.top }]}>
           <IconButton
             icon="close"
             ground="quiet"
             label="Close the card page"
-            onPress={() => setAsking(true)}
+            onPress={askToLeave}
           />
           <AppText variant="title" heading={1}>
             Pay by card
@@ -68,9 +83,13 @@ function CardPage({ url, onClose }: { url: string; onClose(): void }): ReactNode
           key={attempt}
           source={{ uri: url }}
           containerStyle={{ marginBottom: insets.bottom }}
+          originWhitelist={PAGE_ORIGINS}
           onShouldStartLoadWithRequest={allowUnlessFinished}
           // Android does not ask before following a redirect from a posted form.
           onNavigationStateChange={allowUnlessFinished}
+          // The system may end the page's process while the guest is in their bank's app.
+          onContentProcessDidTerminate={reload}
+          onRenderProcessGone={reload}
           startInLoadingState
           renderLoading={() => (
             <Column centered style={[StyleSheet.absoluteFill, styles.page]}>
@@ -83,20 +102,12 @@ function CardPage({ url, onClose }: { url: string; onClose(): void }): ReactNode
                 icon="alert-circle-outline"
                 title="The card page did not load"
                 hint="Check your connection."
-                action={{ label: 'Try again', onPress: () => setAttempt(attempt + 1) }}
+                action={{ label: 'Try again', onPress: reload }}
               />
             </Column>
           )}
         />
       </KeyboardAvoidingView>
-      {asking && (
-        <ConfirmDialog
-          title="Leave the card page?"
-          body="If you have already paid, the money will still reach your wallet."
-          keep={{ label: 'Stay', onPress: () => setAsking(false) }}
-          confirm={{ label: 'Leave', onPress: onClose }}
-        />
-      )}
     </Modal>
   );
 }
