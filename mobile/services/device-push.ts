@@ -1,14 +1,17 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { NoticeHandler, PushNotice, PushService } from './push';
 
 const TOKEN_TIMEOUT_MS = 15_000;
 
 async function requestDeviceToken(): Promise<string | null> {
   // Android shows its permission prompt only once a channel exists.
-  await Notifications.setNotificationChannelAsync('updates', {
-    name: 'Orders and bookings',
-    importance: Notifications.AndroidImportance.HIGH,
-  });
+  if (Platform.OS === 'android') {
+    await Notifications.setNotificationChannelAsync('updates', {
+      name: 'Orders and bookings',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
   const current = await Notifications.getPermissionsAsync();
   const { granted } =
     current.canAskAgain && !current.granted
