@@ -146,6 +146,12 @@ export const orderEndpoints = {
     query: pageQuery.extend({ show: z.enum(['open', 'finished']).default('open') }),
     reply: pageOf(order),
   },
+  'GET /staff/orders/:id': {
+    summary: "One of the venue's orders",
+    access: 'staff',
+    params: byId,
+    reply: order,
+  },
   'POST /staff/orders/:id/status': {
     summary: 'Move an order one step forward',
     access: 'staff',

@@ -111,6 +111,12 @@ export const reservationEndpoints = {
     }),
     reply: pageOf(staffReservation).extend({ tonight: night }),
   },
+  'GET /staff/reservations/:id': {
+    summary: "One of the venue's bookings",
+    access: 'staff',
+    params: byId,
+    reply: staffReservation,
+  },
   'POST /staff/reservations/:id/status': {
     summary: 'Answer a request or a change, cancel a booking, or record how it ended',
     access: 'staff',

@@ -94,12 +94,12 @@ CREATE SEQUENCE public.order_references;
 --> statement-breakpoint
 
 -- "K482": short enough to call across a bar. Neighbours differ in both letter and number, and
--- one comes round again only after 17,100 orders.
+-- one comes round again only after 17,100 orders. There is no T, which would read as a table.
 CREATE FUNCTION public.next_order_reference() RETURNS text
 LANGUAGE plpgsql VOLATILE AS $$
 DECLARE
   n bigint := nextval('public.order_references');
 BEGIN
-  RETURN substr('ACDEFGHJKLMNPRSTWXY', 1 + (n % 19)::int, 1) || (100 + n * 37 % 900);
+  RETURN substr('ACDEFGHJKLMNPRSVWXY', 1 + (n % 19)::int, 1) || (100 + n * 37 % 900);
 END
 $$;

@@ -47,6 +47,7 @@ export const SAMPLE_CALLS = {
   'GET /orders': plain,
   'POST /orders/:id/cancel': about('order'),
   'GET /staff/orders': plain,
+  'GET /staff/orders/:id': about('order'),
   'POST /staff/orders/:id/status': about('order', { body: { status: 'accepted' } }),
   'POST /staff/orders/:id/cancel': about('order', { body: { reason: 'Out of gin' } }),
   'POST /staff/orders/:id/refunds': ({ order: { id, lines } }) => ({
@@ -86,6 +87,7 @@ export const SAMPLE_CALLS = {
   'PATCH /reservations/:id': about('booking', { body: { partySize: 1 } }),
   'POST /reservations/:id/cancel': about('booking'),
   'GET /staff/reservations': plain,
+  'GET /staff/reservations/:id': about('booking'),
   'POST /staff/reservations/:id/status': about('booking', { body: { status: 'confirmed' } }),
   'POST /staff/reservations/:id/arrival': about('booking'),
   'POST /staff/check-ins': ({ booking }) => ({

@@ -5,7 +5,7 @@ import { type Executor, inTransaction } from '../db/database';
 import { orders } from '../db/schema';
 import { found } from '../refusal';
 import { lockWallet } from '../wallet/wallets';
-import { readOrder } from './read-orders';
+import { readVenueOrder } from './read-orders';
 
 export type OrderRow = typeof orders.$inferSelect;
 
@@ -33,7 +33,7 @@ export async function changeOrder(
     const [locked] = await tx.select().from(orders).where(inReach).for('no key update');
     const order = found(locked, 'Order');
     await change(tx, order);
-    return { before: order, after: await readOrder(tx, orderId) };
+    return { before: order, after: await readVenueOrder(tx, order.venueId, orderId) };
   });
 
   const refunded = after.refundedMinor !== before.refundedMinor;

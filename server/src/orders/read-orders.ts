@@ -92,8 +92,10 @@ const selectOwnOrder = prepared(
     selectOrders(db).where(and(eq(orders.id, id), eq(orders.profileId, profileId))),
 );
 
-const selectOrder = prepared('order', (db, { id }: Placeholders<{ id: string }>) =>
-  selectOrders(db).where(eq(orders.id, id)),
+const selectVenueOrder = prepared(
+  'venue-order',
+  (db, { id, venueId }: Placeholders<{ id: string; venueId: string }>) =>
+    selectOrders(db).where(and(eq(orders.id, id), eq(orders.venueId, venueId))),
 );
 
 export async function readOwnOrder(db: Executor, profileId: string, id: string): Promise<Order> {
@@ -101,9 +103,8 @@ export async function readOwnOrder(db: Executor, profileId: string, id: string):
   return presentOrder(found(order, 'Order'));
 }
 
-/** For a caller whose right to the order has already been checked. */
-export async function readOrder(db: Executor, id: string): Promise<Order> {
-  const [order] = await selectOrder(db, { id });
+export async function readVenueOrder(db: Executor, venueId: string, id: string): Promise<Order> {
+  const [order] = await selectVenueOrder(db, { id, venueId });
   return presentOrder(found(order, 'Order'));
 }
 

@@ -4,7 +4,7 @@ import type { Handlers } from '../http/handlers';
 import type { Actor } from './change-order';
 import { advanceOrder, cancelOrder } from './order-status';
 import { placeOrder } from './place-order';
-import { listOwnOrders, listVenueOrders, readOwnOrder } from './read-orders';
+import { listOwnOrders, listVenueOrders, readOwnOrder, readVenueOrder } from './read-orders';
 import { refundLine } from './refunds';
 import { readTakings } from './takings';
 
@@ -20,6 +20,8 @@ export function orderRoutes(context: Context): Handlers<typeof orderEndpoints> {
 
     'GET /staff/orders': ({ caller, query }) =>
       listVenueOrders(context, caller.staffVenueId, query),
+    'GET /staff/orders/:id': ({ caller, params }) =>
+      readVenueOrder(context.db, caller.staffVenueId, params.id),
     'POST /staff/orders/:id/status': ({ caller, params, body }) =>
       advanceOrder(context, asStaff(caller), params.id, body.status),
     'POST /staff/orders/:id/cancel': ({ caller, params, body }) =>

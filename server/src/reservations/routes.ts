@@ -16,7 +16,7 @@ import {
 } from './read-reservations';
 import { requestTable } from './request-table';
 import { cancelOwnReservation, setReservationStatus } from './reservation-status';
-import { listVenueReservations } from './venue-book';
+import { listVenueReservations, readVenueReservation } from './venue-book';
 
 export function reservationRoutes(context: Context): Handlers<typeof reservationEndpoints> {
   // A lapsed request is declined before anyone sees or touches it, whether or not the job has run.
@@ -45,6 +45,8 @@ export function reservationRoutes(context: Context): Handlers<typeof reservation
 
     'GET /staff/reservations': ({ caller, query }) =>
       forStaff(caller, () => listVenueReservations(context, caller.staffVenueId, query)),
+    'GET /staff/reservations/:id': ({ caller, params }) =>
+      forStaff(caller, () => readVenueReservation(context, caller.staffVenueId, params.id)),
     'POST /staff/reservations/:id/status': ({ caller, params, body }) =>
       forStaff(caller, () => setReservationStatus(context, caller.staffVenueId, params.id, body)),
     'POST /staff/reservations/:id/arrival': ({ caller, params }) =>

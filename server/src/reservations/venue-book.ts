@@ -1,3 +1,4 @@
+import type { StaffReservation } from '@bluehour/core/api/reservations';
 import type { Received, Reply } from '@bluehour/core/api/routes';
 import { LIMITS } from '@bluehour/core/limits';
 import { and, eq, gte, inArray, sql } from 'drizzle-orm';
@@ -6,18 +7,26 @@ import { pageByTime } from '../db/paging';
 import { profiles, reservationAwaitsAnswer, reservationIsLive, reservations } from '../db/schema';
 import { holdsEveryWord } from '../db/text-search';
 import { nightOf, workingNightOf } from '../venues/schedule';
-import { readVenue } from './booked-venue';
-import { atVenue, type Booking, presentToStaff, selectBookings } from './read-reservations';
+import { type BookedVenue, readVenue } from './booked-venue';
+import {
+  atVenue,
+  type Booking,
+  presentToStaff,
+  readBooking,
+  selectBookings,
+  withId,
+} from './read-reservations';
 import { changeOf, peakSeatsHeld, readSeatHolders } from './seats';
 
 const askedStartOf = (booking: Booking): number =>
   (changeOf(booking) ?? booking).startsAt.getTime();
 
 export async function listVenueReservations(
-  { db, now }: Context,
+  context: Context,
   venueId: string,
   { show, date, q, cursor }: Received<'GET /staff/reservations', 'query'>,
 ): Promise<Reply<'GET /staff/reservations'>> {
+  const { db, now } = context;
   const venue = await readVenue(db, venueId);
   const tonight = workingNightOf(venue, now());
   const shown = {
@@ -44,17 +53,33 @@ export async function listVenueReservations(
     .orderBy(...paging.orderBy)
     .limit(paging.limit);
 
-  const askedNights = rows
+  return { ...paging.toPage(rows, await presenterWithLoad(context, venue, rows)), tonight };
+}
+
+export async function readVenueReservation(
+  context: Context,
+  venueId: string,
+  id: string,
+): Promise<StaffReservation> {
+  const booking = await readBooking(context.db, withId(id, atVenue(venueId)));
+  const present = await presenterWithLoad(context, await readVenue(context.db, venueId), [booking]);
+  return present(booking);
+}
+
+/** Reads the seats held around these bookings once, to show beside each that awaits an answer. */
+async function presenterWithLoad(
+  { db, now }: Context,
+  venue: BookedVenue,
+  bookings: Booking[],
+): Promise<(booking: Booking) => StaffReservation> {
+  const askedNights = bookings
     .filter((booking) => booking.answerBy)
     .map((booking) => nightOf(venue, askedStartOf(booking)));
   const holders = await readSeatHolders(db, venue, askedNights, now());
-  const page = paging.toPage(rows, (booking) => {
+  return (booking) => {
     if (!booking.answerBy || venue.seats === null) return presentToStaff(booking);
     const others = holders.filter(({ id }) => id !== booking.id);
-    return presentToStaff(booking, {
-      held: peakSeatsHeld(others, askedStartOf(booking), venue.stayMinutes),
-      seats: venue.seats,
-    });
-  });
-  return { ...page, tonight };
+    const held = peakSeatsHeld(others, askedStartOf(booking), venue.stayMinutes);
+    return presentToStaff(booking, { held, seats: venue.seats });
+  };
 }
