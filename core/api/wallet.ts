@@ -35,8 +35,6 @@ export type WalletTransaction = z.infer<typeof walletTransaction>;
 const startedTopUp = z.object({
   transaction: walletTransaction,
   checkoutUrl: z.string(),
-  /** The checkout ends by going to an address that starts with this. */
-  returnUrl: z.string(),
 });
 export type StartedTopUp = z.infer<typeof startedTopUp>;
 

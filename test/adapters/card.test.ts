@@ -32,7 +32,8 @@ test.each(
   Object.entries({
     unpaid: ['requires_payment_method', 'requires_confirmation'],
     in_progress: ['requires_customer_action', 'requires_merchant_action', 'processing'],
-    failed: ['failed', 'cancelled', 'expired', 'cancelled_post_capture'],
+    failed: ['failed', 'cancelled', 'expired'],
+    reversed: ['cancelled_post_capture'],
     needs_review: [
       'requires_capture',
       'partially_captured',

@@ -19,6 +19,4 @@ export const RETURN_PAGE = `<!doctype html>
 
 export const RETURN_PAGE_HEADERS = {
   'Content-Security-Policy': `default-src 'none'; img-src data:; style-src 'unsafe-inline'; script-src 'sha256-${hash('sha256', CLOSE_SCRIPT, 'base64')}'`,
-  // A window cut off from its opener may no longer close itself.
-  'Cross-Origin-Opener-Policy': 'unsafe-none',
 };

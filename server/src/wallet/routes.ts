@@ -3,7 +3,7 @@ import type { ServerContext } from '../context';
 import type { Handlers } from '../http/handlers';
 import { listTransactions, readTransaction } from './history';
 import { RETURN_PAGE, RETURN_PAGE_HEADERS } from './return-page';
-import { receiveCardEvent } from './settle-top-up';
+import { applyCardEvent } from './settle-top-up';
 import { startTopUp } from './start-top-up';
 import { readWallet } from './wallets';
 
@@ -20,7 +20,7 @@ export function walletRoutes(context: ServerContext): Handlers<typeof walletEndp
     'GET /wallet/topups/return': ({ response }) =>
       response.set(RETURN_PAGE_HEADERS).send(RETURN_PAGE),
     'POST /webhooks/card': async ({ body, request }) => {
-      await receiveCardEvent(context, cards.readEvent(body, request.headers));
+      await applyCardEvent(context, cards.readEvent(body, request.headers));
       return { received: true };
     },
   };

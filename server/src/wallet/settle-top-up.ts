@@ -1,36 +1,12 @@
 import { and, eq } from 'drizzle-orm';
 import type { CardEvent, CardPayment } from '../adapters/card/card-processor';
-import type { Context, ServerContext } from '../context';
+import type { Context } from '../context';
 import { inTransaction } from '../db/database';
 import { walletTransactions } from '../db/schema';
 import { Refusal } from '../refusal';
 import { creditTopUp } from './ledger';
 import { NEEDS_REVIEW, raiseAlert, TAKEN_BACK, topUpWith } from './top-up-alerts';
 import { lockWallet } from './wallets';
-
-/** Applies what the processor has sent, and looks into it when it contradicts an earlier event. */
-export async function receiveCardEvent(context: ServerContext, event: CardEvent): Promise<void> {
-  const inDoubt = event.kind === 'payment' && (await contradictsOurRow(context, event.payment));
-  await applyCardEvent(context, event);
-  if (inDoubt) await alertIfReversed(context, event.payment.reference);
-}
-
-async function contradictsOurRow(
-  { db }: Context,
-  { state, reference }: CardPayment,
-): Promise<boolean> {
-  if (state !== 'paid' && state !== 'failed') return false;
-  const opposite = eq(walletTransactions.status, state === 'paid' ? 'failed' : 'succeeded');
-  return (await db.$count(walletTransactions, and(topUpWith(reference), opposite))) > 0;
-}
-
-/** After both a success and a failure, only the processor knows which of them came last. */
-async function alertIfReversed(context: ServerContext, reference: string): Promise<void> {
-  const latest = await context.cards.findPayment(reference).catch((err: unknown) => {
-    context.log.error({ err, reference }, 'Could not check whether a top-up was reversed');
-  });
-  if (latest?.state === 'failed') await raiseAlert(context, reference, TAKEN_BACK.reversed);
-}
 
 /** Events repeat and arrive in any order, so each step here is safe to take twice or late. */
 export async function applyCardEvent(context: Context, event: CardEvent): Promise<void> {
@@ -40,8 +16,10 @@ export async function applyCardEvent(context: Context, event: CardEvent): Promis
 
   const { state, reference } = event.payment;
   if (state === 'paid') await confirmTopUp(context, event.payment);
-  if (state === 'failed')
+  if (state === 'failed' || state === 'reversed') {
     await failTopUp(context, reference, 'The card payment did not go through');
+  }
+  if (state === 'reversed') await raiseAlert(context, reference, TAKEN_BACK.reversed);
   if (state === 'needs_review') await raiseAlert(context, reference, NEEDS_REVIEW);
 }
 

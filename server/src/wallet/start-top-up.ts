@@ -22,13 +22,11 @@ export async function startTopUp(
 
   // Our row is committed first, so the processor never holds a payment that we do not know of.
   const topUp = await recordPendingTopUp(context, profileId, amountMinor, stamp);
-  const returnUrl = `${context.settings.PUBLIC_URL}/wallet/topups/return`;
-  const checkoutUrl = topUp.checkoutUrl ?? (await openCheckout(context, topUp, returnUrl));
+  const checkoutUrl = topUp.checkoutUrl ?? (await openCheckout(context, topUp));
   context.announce({ topics: ['wallet'], profileId });
   return {
     transaction: await readTransaction(context.db, profileId, topUp.id),
     checkoutUrl,
-    returnUrl,
   };
 }
 
@@ -70,9 +68,8 @@ function recordPendingTopUp(
 }
 
 async function openCheckout(
-  { db, cards, currency }: ServerContext,
+  { db, cards, currency, settings }: ServerContext,
   topUp: TopUpRow,
-  returnUrl: string,
 ): Promise<string> {
   const thisTopUp = eq(walletTransactions.id, topUp.id);
   try {
@@ -80,7 +77,7 @@ async function openCheckout(
       reference: topUp.providerRef!,
       amountMinor: topUp.amountMinor,
       currency: currency.code,
-      returnUrl,
+      returnUrl: `${settings.PUBLIC_URL}/wallet/topups/return`,
     });
     if (!checkoutUrl) throw new Error('The processor gave no checkout address');
     const { rowCount } = await db.update(walletTransactions).set({ checkoutUrl }).where(thisTopUp);

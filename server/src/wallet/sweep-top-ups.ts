@@ -41,7 +41,7 @@ async function sweepOne(context: ServerContext, reference: string): Promise<void
     await raiseAlert(context, reference, NEVER_CREDITED, stillUnexplained);
   } else if (payment?.state === 'needs_review') {
     await raiseAlert(context, reference, NEEDS_REVIEW, stillUnexplained);
-  } else if (!payment || payment.state === 'failed' || payment.state === 'abandoned') {
+  } else if (!payment || ['failed', 'reversed', 'abandoned'].includes(payment.state)) {
     if (payment?.state === 'abandoned') await context.cards.cancelPayment(reference);
     await failTopUp(context, reference, 'The card payment was not completed');
   }

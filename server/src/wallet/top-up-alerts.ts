@@ -7,7 +7,7 @@ export const NEEDS_REVIEW = 'The processor reports a state that needs a look';
 
 export const TAKEN_BACK = {
   disputed: 'The cardholder has disputed it',
-  reversed: 'Credited, but since reversed at the processor',
+  reversed: 'Charged, but since reversed at the processor',
 };
 
 /** What a credit leaves of a top-up's alert: it settles all but those about money taken back. */

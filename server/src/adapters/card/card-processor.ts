@@ -8,6 +8,8 @@ export type CardPaymentState =
   | 'in_progress'
   | 'paid'
   | 'failed'
+  /** The card was charged, and the charge has since been undone. */
+  | 'reversed'
   /** Money may have moved, but not in a way that can be credited. A person must look. */
   | 'needs_review';
 

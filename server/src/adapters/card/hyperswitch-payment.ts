@@ -56,9 +56,10 @@ function stateOf(payment: HyperswitchPayment, policy: Policy): CardPaymentState 
         : 'paid';
     case 'failed':
     case 'cancelled':
-    case 'cancelled_post_capture':
     case 'expired':
       return 'failed';
+    case 'cancelled_post_capture':
+      return 'reversed';
     default:
       // Uncaptured, partly captured, conflicted, under review, or newer than this adapter.
       return 'needs_review';
