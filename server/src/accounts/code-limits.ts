@@ -11,29 +11,33 @@ export interface CodeAsker {
   ip: string;
 }
 
-type Action = 'codes' | 'wrong codes';
+type Action = 'codes' | 'wrong codes' | 'social sign-ins';
 
 /**
  * Per hour. Checked in this order, so that one stranger runs out long before an address is locked,
  * and a whole bar can share one IP address.
  */
-const ALLOWANCES: { scope: (keyof CodeAsker)[]; points: Record<Action, number> }[] = [
+const ALLOWANCES: { scope: (keyof CodeAsker)[]; points: Partial<Record<Action, number>> }[] = [
   { scope: ['email', 'ip'], points: { codes: 5, 'wrong codes': 10 } },
   { scope: ['email'], points: { codes: 20, 'wrong codes': 30 } },
-  { scope: ['ip'], points: { codes: 1000, 'wrong codes': 2000 } },
+  { scope: ['ip'], points: { codes: 1000, 'wrong codes': 2000, 'social sign-ins': 1000 } },
 ];
 
-function countersFor({ db, settings }: ServerContext, action: Action, asker: CodeAsker) {
-  return ALLOWANCES.map(({ scope, points }) => ({
+function countersFor({ db, settings }: ServerContext, action: Action, asker: Partial<CodeAsker>) {
+  return ALLOWANCES.filter(({ points }) => action in points).map(({ scope, points }) => ({
     scope,
-    key: keyedHash(settings.SECRET_KEY, action, ...scope.flatMap((part) => [part, asker[part]])),
+    key: keyedHash(
+      settings.SECRET_KEY,
+      action,
+      ...scope.flatMap((part) => [part, asker[part] ?? '']),
+    ),
     limiter: new RateLimiterPostgres({
       storeClient: db.$client,
       storeType: 'pool',
       tableName: getTableName(rateLimits),
       tableCreated: true,
       clearExpiredByTimeout: false,
-      points: points[action],
+      points: points[action]!,
       duration: 3600,
     }),
   }));
@@ -42,7 +46,7 @@ function countersFor({ db, settings }: ServerContext, action: Action, asker: Cod
 export async function spendAllowance(
   context: ServerContext,
   action: Action,
-  asker: CodeAsker,
+  asker: Partial<CodeAsker>,
 ): Promise<void> {
   for (const { limiter, key } of countersFor(context, action, asker)) {
     await limiter.consume(key).catch((failure: unknown) => {

@@ -61,7 +61,7 @@ export async function readLinkToken(
   { settings, now }: ServerContext,
   linkToken: string,
 ): Promise<SocialIdentity> {
-  const link = await unseal<Link>(settings.SECRET_KEY, 'link', linkToken).catch(() => null);
+  const link = await unseal<Link>(settings.SECRET_KEY, 'link', linkToken);
   if (!link || link.expiresAt < now().getTime())
     throw new Refusal('invalid_input', 'That sign-in has expired. Start again.');
   return link.identity;
@@ -72,5 +72,6 @@ export async function revokeSocialToken(
   { issuer, sealedRefreshToken }: QueuedJobs['revoke-social-token'],
 ): Promise<void> {
   const provider = identityProviders.find((candidate) => candidate.issuer === issuer);
-  await provider?.revoke(await unseal(settings.SECRET_KEY, 'refresh-token', sealedRefreshToken));
+  const token = await unseal<string>(settings.SECRET_KEY, 'refresh-token', sealedRefreshToken);
+  if (token) await provider?.revoke(token);
 }

@@ -26,8 +26,8 @@ export function accountRoutes(
       sendEmailCode(context, withIp(body, request), null),
     'POST /auth/email/verify': ({ body, request }) =>
       signInByEmail(context, withIp(body, request), body.linkToken),
-    'GET /auth/oidc/:provider/start': ({ params, query }) =>
-      sendToProvider(context, params.provider, query),
+    'GET /auth/oidc/:provider/start': ({ params, query, request }) =>
+      sendToProvider(context, params.provider, withIp(query, request)),
     'GET /auth/oidc/:provider/callback': ({ params, query }) =>
       returnFromProvider(context, params.provider, query),
     'POST /auth/oidc/:provider/callback': ({ params, body }) =>

@@ -26,13 +26,16 @@ export function seal(secretKey: string, purpose: SealPurpose, value: unknown): P
     .encrypt(sealKey(secretKey, purpose));
 }
 
-export async function unseal<Value>(
+/** Null for anything that was not sealed with this key, as after the key has been changed. */
+export function unseal<Value>(
   secretKey: string,
   purpose: SealPurpose,
   sealed: string,
-): Promise<Value> {
-  const { plaintext } = await compactDecrypt(sealed, sealKey(secretKey, purpose), {
+): Promise<Value | null> {
+  return compactDecrypt(sealed, sealKey(secretKey, purpose), {
     keyManagementAlgorithms: ['dir'],
-  });
-  return JSON.parse(Buffer.from(plaintext).toString()) as Value;
+  }).then(
+    ({ plaintext }) => JSON.parse(Buffer.from(plaintext).toString()) as Value,
+    () => null,
+  );
 }

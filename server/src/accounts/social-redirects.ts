@@ -5,6 +5,7 @@ import type { IdentityProvider } from '../adapters/identity/identity-provider';
 import type { ServerContext } from '../context';
 import { socialAttempts, socialGrants } from '../db/schema';
 import { found, Refusal } from '../refusal';
+import { spendAllowance } from './code-limits';
 import { randomToken, seal, tokenHashOf } from './secrets';
 
 // The browser's part of a social sign-in: from the app to the provider, and back with a one-time
@@ -30,7 +31,7 @@ function backToApp(
 export async function sendToProvider(
   context: ServerContext,
   providerId: string,
-  query: Received<'GET /auth/oidc/:provider/start', 'query'>,
+  query: Received<'GET /auth/oidc/:provider/start', 'query'> & { ip: string },
 ): Promise<string> {
   const { db, settings, log, now } = context;
   const provider = providerWith(context, providerId);
@@ -40,6 +41,8 @@ export async function sendToProvider(
   ];
   if (!ourApps.includes(query.redirect_uri))
     throw new Refusal('invalid_input', 'That redirect address is not one of our apps');
+
+  await spendAllowance(context, 'social sign-ins', query);
 
   const app = {
     appState: query.state,

@@ -25,11 +25,13 @@ export async function exchangeSocialCode(
     if (grant?.sessionTokenHash) await endSession(tx, grant.sessionTokenHash);
     if (!grant?.sealedIdentity || grant.expiresAt <= context.now()) return null;
 
-    const admission = await admit(
-      context,
-      tx,
-      await unseal(context.settings.SECRET_KEY, 'identity', grant.sealedIdentity),
+    const identity = await unseal<SocialIdentity>(
+      context.settings.SECRET_KEY,
+      'identity',
+      grant.sealedIdentity,
     );
+    if (!identity) return null;
+    const admission = await admit(context, tx, identity);
     const sessionTokenHash = admission.status === 'signed_in' ? tokenHashOf(admission.token) : null;
     await tx.update(socialGrants).set({ sealedIdentity: null, sessionTokenHash }).where(thisGrant);
     return admission;
