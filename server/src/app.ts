@@ -26,25 +26,33 @@ export function createApp(context: ServerContext): Express {
 
   app.use(
     logRequests(log),
-    // The web app runs on another origin and shows our images.
-    helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }),
+    // The web app is on another origin. It shows our images, and its sign-in and card windows pass
+    // through here and must keep their opener.
+    helmet({
+      crossOriginResourcePolicy: { policy: 'cross-origin' },
+      crossOriginOpenerPolicy: false,
+    }),
     cors({ origin: settings.CORS_ORIGINS, maxAge: 7200, exposedHeaders: ['Date'] }),
     compression(),
   );
 
   const guard = createGuard((token) => findCaller(context, token), settings.REQUESTS_PER_MINUTE);
-  mountRoutes(app, guard, {
-    ...orderRoutes(context),
-    ...menuRoutes(context),
-    ...walletRoutes(context),
-    ...mediaRoutes(context),
-    ...venueRoutes(context),
-    ...reservationRoutes(context),
-    ...noticeRoutes(context),
-    ...accountRoutes(context),
-    ...systemRoutes(context),
-    'DELETE /me': ({ caller }) => deleteAccount(context, caller.id),
-  });
+  mountRoutes(
+    app,
+    { guard, now: context.now },
+    {
+      ...orderRoutes(context),
+      ...menuRoutes(context),
+      ...walletRoutes(context),
+      ...mediaRoutes(context),
+      ...venueRoutes(context),
+      ...reservationRoutes(context),
+      ...noticeRoutes(context),
+      ...accountRoutes(context),
+      ...systemRoutes(context),
+      'DELETE /me': ({ caller }) => deleteAccount(context, caller.id),
+    },
+  );
 
   app.use(answerUnknownRoute, answerErrors(log));
   return app;

@@ -11,7 +11,11 @@ import { validate } from './validate';
 type AnyHandler = (call: Record<keyof Call<Route>, unknown>) => unknown;
 
 /** The only way that a route is added, so none can miss its guard or its validation. */
-export function mountRoutes(app: Express, guard: Guard, handlers: Handlers<Endpoints>): void {
+export function mountRoutes(
+  app: Express,
+  { guard, now }: { guard: Guard; now(): Date },
+  handlers: Handlers<Endpoints>,
+): void {
   for (const [route, endpoint] of Object.entries<Endpoint>(ENDPOINTS)) {
     const { method, path } = splitRoute(route);
     const handle = handlers[route as Route] as AnyHandler;
@@ -19,7 +23,8 @@ export function mountRoutes(app: Express, guard: Guard, handlers: Handlers<Endpo
 
     app[method](path, async (request, response) => {
       response.locals.route = route;
-      response.setHeader('Cache-Control', 'no-store');
+      // The app counts minutes by this clock, not the phone's.
+      response.setHeader('Date', now().toUTCString()).setHeader('Cache-Control', 'no-store');
 
       const caller = await guard(endpoint.access, request);
       const params = endpoint.params && validate(endpoint.params, request.params);
