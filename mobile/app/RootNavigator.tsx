@@ -28,7 +28,12 @@ export function RootNavigator({ staffVenueId }: { staffVenueId: string | null })
       )}
       <Stack.Group screenOptions={{ contentStyle: styles.phoneColumn }}>
         <Stack.Screen name="Guest" component={GuestTabs} />
-        <Stack.Screen name="Venue" component={VenueScreen} />
+        {/* From iOS 26 a swipe anywhere goes back, which would compete with the gallery's. */}
+        <Stack.Screen
+          name="Venue"
+          component={VenueScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Reserve" component={ReserveScreen} />
         <Stack.Screen name="Menu" component={MenuScreen} />
         <Stack.Screen name="Checkout" component={CheckoutScreen} />

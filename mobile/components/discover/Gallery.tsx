@@ -86,7 +86,7 @@ function FullScreenPhotos({
             <Picture whole imageKey={key} width={Math.max(width, height)} style={styles.fill} />
           )}
         />
-        <View style={[styles.close, { top: insets.top + 12 }]}>
+        <View style={[styles.close, { top: insets.top + 12, marginRight: insets.right }]}>
           <IconButton icon="close" ground="scrim" label="Close" onPress={onClose} />
         </View>
         <Row gap={20} style={[styles.pager, { bottom: insets.bottom + 20 }]}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import type { ColorName, ToneName } from '@/constants/palette';
 import { TEXT_STYLES, type TextVariant } from '@/constants/typography';
 import { useInk } from '@/hooks/theme';
@@ -29,10 +29,13 @@ export function AppText({
   ...props
 }: AppTextProps): ReactNode {
   const ink = useInk(color ?? DEFAULT_COLORS[variant] ?? 'heading');
+  // React Native reads `aria-live` on a View, but not on a Text.
+  const announced = Platform.OS === 'android' && props['aria-live'] === 'polite';
   return (
     <Text
       maxFontSizeMultiplier={2}
       {...(heading && { role: 'heading', 'aria-level': heading })}
+      {...(announced && { accessibilityLiveRegion: 'polite' })}
       {...props}
       style={[
         styles.text,

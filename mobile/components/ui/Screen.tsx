@@ -1,6 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import {
+  KeyboardAvoidingView,
+  type LayoutChangeEvent,
+  Platform,
+  ScrollView,
+  TextInput,
+  type View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, READING_LANE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
@@ -72,8 +79,27 @@ export function Toolbar({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function ScrollBody({ children }: { children: ReactNode }): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null!);
+
+  // When the keyboard shortens the page, only iOS leaves the focused field out of sight.
+  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    TextInput.State.currentlyFocusedInput()?.measureLayout(
+      content.current,
+      (_x, y, _width, height) => {
+        const overhang = y + height + GUTTER - layout.height;
+        if (overhang > 0) scroller.current?.scrollTo({ y: overhang });
+      },
+    );
+  }
+
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={useStyles().body}>
+    <ScrollView
+      ref={scroller}
+      {...(Platform.OS === 'ios' && { innerViewRef: content, onLayout: revealFocusedField })}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={useStyles().body}
+    >
       {children}
     </ScrollView>
   );

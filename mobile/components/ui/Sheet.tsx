@@ -41,7 +41,8 @@ function Handle(): ReactNode {
 export function Sheet({ title, onClose, done, unsaved, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const sideMargin = Math.max(0, (useWindowDimensions().width - PHONE_WIDTH) / 2);
+  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const sideMargin = Math.max(0, (safeWidth - PHONE_WIDTH) / 2);
   const sheet = useRef<BottomSheet>(null);
   const [stage, setStage] = useState<'open' | 'asking' | 'dismissed'>('open');
   const openness = useSharedValue(-1);
