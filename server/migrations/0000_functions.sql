@@ -15,6 +15,12 @@ LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
 $$;
 --> statement-breakpoint
 
+CREATE FUNCTION public.words_of(text) RETURNS SETOF text
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE ROWS 3 AS $$
+  SELECT word FROM regexp_split_to_table($1, '[[:space:][:punct:]]+') AS word WHERE word <> ''
+$$;
+--> statement-breakpoint
+
 CREATE FUNCTION public.sphere_point(lat float8, lng float8) RETURNS public.cube
 LANGUAGE sql IMMUTABLE PARALLEL SAFE AS $$
   SELECT public.cube(ARRAY[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)])

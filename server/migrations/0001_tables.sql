@@ -236,6 +236,11 @@ CREATE TABLE "venue_photos" (
 	"sort_order" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "venue_words" (
+	"word" text PRIMARY KEY NOT NULL,
+	"uses" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "venues" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -352,9 +357,10 @@ CREATE INDEX "tables_by_venue" ON "tables" USING btree ("venue_id");--> statemen
 CREATE INDEX "venue_photos_by_venue" ON "venue_photos" USING btree ("venue_id","sort_order");--> statement-breakpoint
 CREATE INDEX "venues_by_distance" ON "venues" USING gist ("position") WHERE "venues"."active";--> statement-breakpoint
 CREATE INDEX "venues_by_rating" ON "venues" USING btree ((-coalesce("rating", -1)::float8),"id") WHERE "venues"."active";--> statement-breakpoint
-CREATE INDEX "venues_by_name" ON "venues" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "venues_by_name" ON "venues" USING gin ("search_name" gin_trgm_ops) WITH (fastupdate=false);--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_transactions_one_payment_per_order" ON "wallet_transactions" USING btree ("order_id") WHERE "wallet_transactions"."type" = 'payment';--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_transactions_one_per_reference" ON "wallet_transactions" USING btree ("provider_ref","type") WHERE "wallet_transactions"."provider_ref" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "wallet_transactions_one_per_key" ON "wallet_transactions" USING btree ("profile_id","idempotency_key") WHERE "wallet_transactions"."idempotency_key" is not null;--> statement-breakpoint
 CREATE INDEX "wallet_transactions_by_guest" ON "wallet_transactions" USING btree ("profile_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "wallet_transactions_pending" ON "wallet_transactions" USING btree ("created_at") WHERE "wallet_transactions"."status" = 'pending';
+CREATE INDEX "wallet_transactions_pending" ON "wallet_transactions" USING btree ("created_at") WHERE "wallet_transactions"."status" = 'pending';--> statement-breakpoint
+CREATE INDEX "venue_words_by_spelling" ON "venue_words" USING gin ("word" gin_trgm_ops) WITH (fastupdate=false);

@@ -132,3 +132,32 @@ $$;
 --> statement-breakpoint
 CREATE TRIGGER announce_menu_change AFTER INSERT OR UPDATE ON public.menu_states
 FOR EACH ROW EXECUTE FUNCTION public.announce_menu_change();
+--> statement-breakpoint
+
+-- A typo is looked up among the distinct words, which are far fewer than the names that hold them.
+CREATE FUNCTION public.count_venue_words() RETURNS trigger
+LANGUAGE plpgsql AS $$
+DECLARE
+  gained text[];
+  lost text[];
+BEGIN
+  IF TG_OP <> 'DELETE' THEN gained := ARRAY(SELECT search_name FROM new_rows WHERE active); END IF;
+  IF TG_OP <> 'INSERT' THEN lost := ARRAY(SELECT search_name FROM old_rows WHERE active); END IF;
+  INSERT INTO public.venue_words (word, uses)
+  SELECT word, sum(change)
+  FROM (SELECT unnest(gained), 1 UNION ALL SELECT unnest(lost), -1) AS names (name, change),
+    public.words_of(name) AS word
+  GROUP BY word HAVING sum(change) <> 0 ORDER BY word
+  ON CONFLICT (word) DO UPDATE SET uses = venue_words.uses + excluded.uses;
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER count_words_on_insert AFTER INSERT ON public.venues
+REFERENCING NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION public.count_venue_words();
+--> statement-breakpoint
+CREATE TRIGGER count_words_on_update AFTER UPDATE ON public.venues
+REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECUTE FUNCTION public.count_venue_words();
+--> statement-breakpoint
+CREATE TRIGGER count_words_on_delete AFTER DELETE ON public.venues
+REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION public.count_venue_words();

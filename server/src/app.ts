@@ -33,7 +33,8 @@ export function createApp(context: ServerContext): Express {
       crossOriginOpenerPolicy: false,
     }),
     cors({ origin: settings.CORS_ORIGINS, maxAge: 7200, exposedHeaders: ['Date'] }),
-    compression(),
+    // A smaller reply fits in a packet or two, and takes longer to compress than to send.
+    compression({ threshold: '2kb' }),
   );
 
   const guard = createGuard((token) => findCaller(context, token), settings.REQUESTS_PER_MINUTE);

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Logger } from 'pino';
 import { findCaller } from './accounts/sessions';
@@ -12,6 +11,7 @@ import { createApp } from './app';
 import type { Context, ServerContext } from './context';
 import { STATEMENT_TIMEOUT_MS } from './db/database';
 import { prepareToDrain } from './drain';
+import { createHttpServer } from './http/http-server';
 import { startJobs } from './jobs/start-jobs';
 import { listenForAnnouncements } from './live/listener';
 import { attachSockets } from './live/sockets';
@@ -58,11 +58,7 @@ export async function startServer(
   });
   const context = await addAdapters(opened, settings);
 
-  // Idle connections outlast a proxy's usual 60 s, so that it never reuses one as it closes.
-  const http = createServer(
-    { requestTimeout: 60_000, keepAliveTimeout: 65_000 },
-    createApp(context),
-  );
+  const http = createHttpServer(createApp(context));
   const drain = prepareToDrain(http);
   const sockets = attachSockets(http, { log, findCaller: (token) => findCaller(context, token) });
   const pushLoop = settings.PUSH_GATEWAY_URL

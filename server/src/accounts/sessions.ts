@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '@bluehour/core/wall-time';
 import { eq, lt } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
 import { type Executor, inTransaction } from '../db/database';
-import { type Placeholders, prepared } from '../db/prepared';
+import { gathered } from '../db/gathered';
 import { profiles, sessions } from '../db/schema';
 import { readProfile, staffVenueId } from './profiles';
 import { randomToken, tokenHashOf } from './secrets';
@@ -12,25 +12,27 @@ const IDLE_LIMIT_MS = 30 * DAY_MS;
 // Recording every use would turn each poll into a write.
 const USE_RECORDED_EVERY_MS = HOUR_MS;
 
-const selectSession = prepared(
+const selectSession = gathered(
   'session',
-  (db, { tokenHash }: Placeholders<{ tokenHash: string }>) =>
+  (db, isAskedFor) =>
     db
       .select({
         id: profiles.id,
         displayName: profiles.displayName,
         staffVenueId,
+        tokenHash: sessions.tokenHash,
         lastUsedAt: sessions.lastUsedAt,
       })
       .from(sessions)
       .innerJoin(profiles, eq(profiles.id, sessions.profileId))
-      .where(eq(sessions.tokenHash, tokenHash)),
+      .where(isAskedFor(sessions.tokenHash)),
+  (session) => session.tokenHash,
 );
 
 /** Read afresh for every request, so that a revoked right is gone on the next one. */
 export async function findCaller({ db, now }: Context, token: string): Promise<Caller | undefined> {
   const tokenHash = tokenHashOf(token);
-  const [session] = await selectSession(db, { tokenHash });
+  const session = await selectSession(db, tokenHash);
   if (!session) return undefined;
 
   const idleMs = now().getTime() - session.lastUsedAt.getTime();

@@ -2,6 +2,7 @@ import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { Refusal } from '../refusal';
+import { brokeAConstraint } from './failures';
 
 /** Something that runs statements: the pool, or one connection, perhaps inside a transaction. */
 export type Executor = NodePgDatabase;
@@ -62,7 +63,8 @@ export function openDatabase({
       // For a database that has gone silent and so cannot enforce its own timeout.
       query_timeout: statementTimeoutMs + 2_000,
       idle_in_transaction_session_timeout: statementTimeoutMs * 2,
-      options: '-c jit=off -c pg_trgm.word_similarity_threshold=0.4',
+      // The default page cost is a spinning disk's, and prefers scanning a table to ten look-ups.
+      options: '-c jit=off -c random_page_cost=1.1 -c pg_trgm.word_similarity_threshold=0.4',
     },
     (err) => log.warn({ err }, 'Lost a database connection'),
   );
@@ -73,14 +75,35 @@ export function openDatabase({
 // One executor per connection, so that prepared statements are built once and stay on it.
 const executors = new WeakMap<pg.PoolClient, Executor>();
 
+async function borrowConnection(db: Database): Promise<[pg.PoolClient, Executor]> {
+  const client = await db.$client.connect().catch(refuseAsUnavailable);
+  if (!executors.has(client)) executors.set(client, drizzle(client, DRIZZLE_OPTIONS));
+  return [client, executors.get(client)!];
+}
+
+/** For a statement that a constraint may well refuse. The pool would close its connection for that. */
+export async function attemptWrite<Result>(
+  db: Database,
+  write: (connection: Executor) => Promise<Result>,
+): Promise<Result> {
+  const [client, connection] = await borrowConnection(db);
+  let broken = false;
+  try {
+    return await write(connection);
+  } catch (error) {
+    broken = !brokeAConstraint(error);
+    throw error;
+  } finally {
+    client.release(broken);
+  }
+}
+
 /** Runs `work` in one transaction. It must use only the executor that it is given. */
 export async function inTransaction<Result>(
   db: Database,
   work: (tx: Executor) => Promise<Result>,
 ): Promise<Result> {
-  const client = await db.$client.connect().catch(refuseAsUnavailable);
-  const tx = executors.get(client) ?? drizzle(client, DRIZZLE_OPTIONS);
-  executors.set(client, tx);
+  const [client, tx] = await borrowConnection(db);
   let broken = false;
   try {
     await client.query('begin').catch(refuseAsUnavailable);

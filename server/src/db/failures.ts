@@ -11,6 +11,10 @@ export function violates(error: unknown, constraint: string): boolean {
   return postgresErrorIn(error)?.constraint === constraint;
 }
 
+export function brokeAConstraint(error: unknown): boolean {
+  return postgresErrorIn(error)?.constraint !== undefined;
+}
+
 /** The statement named a row that was deleted while it ran. */
 export function lostItsParentRow(error: unknown): boolean {
   return postgresErrorIn(error)?.code === '23503';

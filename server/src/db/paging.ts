@@ -4,6 +4,7 @@ import { asc, desc, type SQL, sql } from 'drizzle-orm';
 import type { AnyPgColumn } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import { Refusal } from '../refusal';
+import type { OrPlaceholders } from './prepared';
 
 export function onlyPage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
@@ -26,12 +27,23 @@ const timePosition = z.tuple([z.int().min(0).max(Date.UTC(9999, 0)), id]);
 interface TimePagingOptions<Field> {
   by: Field;
   first: 'oldest' | 'newest';
-  cursor: string | undefined;
   size?: number;
 }
 
+/** The last row of the page before, if there is one. */
+export interface PageStart {
+  afterTime?: Date;
+  afterId?: string;
+}
+
+export function pageStartOf(cursor: string | undefined): PageStart {
+  if (!cursor) return {};
+  const [afterMs, afterId] = readCursor(cursor, timePosition);
+  return { afterTime: new Date(afterMs), afterId };
+}
+
 export interface TimePaging<Field extends string> {
-  where: SQL | undefined;
+  where(start: OrPlaceholders<PageStart>): SQL | undefined;
   orderBy: SQL[];
   limit: number;
   toPage<Row extends { id: string } & Record<Field, Date>, Item>(
@@ -43,12 +55,12 @@ export interface TimePaging<Field extends string> {
 /** Keyset paging on a time column, with the id to break ties. A late page costs what the first does. */
 export function pageByTime<Field extends string>(
   table: Record<NoInfer<Field> | 'id', AnyPgColumn>,
-  { by, first, cursor, size = LIMITS.pageSize }: TimePagingOptions<Field>,
+  { by, first, size = LIMITS.pageSize }: TimePagingOptions<Field>,
 ): TimePaging<Field> {
   const [direction, beyond] = first === 'oldest' ? [asc, sql`>`] : [desc, sql`<`];
-  const after = cursor ? readCursor(cursor, timePosition) : undefined;
   return {
-    where: after && sql`(${table[by]}, ${table.id}) ${beyond} (${new Date(after[0])}, ${after[1]})`,
+    where: ({ afterTime, afterId }) =>
+      afterTime && sql`(${table[by]}, ${table.id}) ${beyond} (${afterTime}, ${afterId})`,
     orderBy: [direction(table[by]), direction(table.id)],
     // One row more than the page shows whether another page follows.
     limit: size + 1,

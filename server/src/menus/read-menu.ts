@@ -1,8 +1,8 @@
 import type { Menu, MenuCategory, MenuItem } from '@bluehour/core/api/menus';
 import { and, eq, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { gathered } from '../db/gathered';
 import { jsonRows } from '../db/json-rows';
-import { type Placeholders, prepared } from '../db/prepared';
 import { menuCategories, menuItems, menuStates, venues } from '../db/schema';
 import { found } from '../refusal';
 import { openStateOf, scheduleColumns } from '../venues/schedule';
@@ -13,11 +13,12 @@ export interface MenuHeading extends Omit<Menu, 'categories'> {
   version: string | null;
 }
 
-const selectHeading = prepared(
+const selectHeading = gathered(
   'menu-heading',
-  (db, { venueId }: Placeholders<{ venueId: string }>) =>
+  (db, isAskedFor) =>
     db
       .select({
+        id: venues.id,
         name: venues.name,
         ...scheduleColumns,
         version: menuStates.version,
@@ -26,12 +27,12 @@ const selectHeading = prepared(
       })
       .from(venues)
       .leftJoin(menuStates, eq(menuStates.venueId, venues.id))
-      .where(and(eq(venues.id, venueId), sql`${venues.active}`)),
+      .where(and(isAskedFor(venues.id), sql`${venues.active}`)),
+  (venue) => venue.id,
 );
 
 export async function readMenuHeading({ db, now }: Context, venueId: string): Promise<MenuHeading> {
-  const [row] = await selectHeading(db, { venueId });
-  const venue = found(row, 'Venue');
+  const venue = found(await selectHeading(db, venueId), 'Venue');
   return {
     version: venue.version,
     venue: { id: venueId, name: venue.name, ...openStateOf(venue, now()) },

@@ -1,8 +1,9 @@
 import type { Reply } from '@bluehour/core/api/routes';
 import { DAY_MS } from '@bluehour/core/wall-time';
-import { and, eq, inArray, lt } from 'drizzle-orm';
+import { and, eq, inArray, lt, not } from 'drizzle-orm';
 import type { Context } from '../context';
-import { pageByTime } from '../db/paging';
+import { pageByTime, type PageStart, pageStartOf } from '../db/paging';
+import { type Placeholders, prepared } from '../db/prepared';
 import { notices } from '../db/schema';
 
 const KEEP_MS = 30 * DAY_MS;
@@ -10,27 +11,40 @@ const PRUNE_BATCH = 10_000;
 // The bell shows "99+" beyond this.
 const MAX_UNREAD_COUNTED = 100;
 
+const paging = pageByTime(notices, { by: 'createdAt', first: 'newest' });
+
+const selectPage = prepared(
+  'notices',
+  (db, page: Placeholders<PageStart & { profileId: string }>) => {
+    const { id, kind, subjectId, title, body, read, createdAt } = notices;
+    return db
+      .select({ id, kind, subjectId, title, body, read, createdAt })
+      .from(notices)
+      .where(and(eq(notices.profileId, page.profileId), paging.where(page)))
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit);
+  },
+);
+
+const selectUnread = prepared(
+  'unread-notices',
+  (db, { profileId }: Placeholders<{ profileId: string }>) =>
+    db
+      .select({ id: notices.id })
+      .from(notices)
+      .where(and(eq(notices.profileId, profileId), not(notices.read)))
+      .orderBy(...paging.orderBy)
+      .limit(MAX_UNREAD_COUNTED),
+);
+
 export async function listNotices(
   { db }: Context,
   profileId: string,
   cursor?: string,
 ): Promise<Reply<'GET /notices'>> {
-  const { id, kind, subjectId, title, body, read, createdAt } = notices;
-  const own = eq(notices.profileId, profileId);
-  const paging = pageByTime(notices, { by: 'createdAt', first: 'newest', cursor });
   const [rows, unread] = await Promise.all([
-    db
-      .select({ id, kind, subjectId, title, body, read, createdAt })
-      .from(notices)
-      .where(and(own, paging.where))
-      .orderBy(...paging.orderBy)
-      .limit(paging.limit),
-    db
-      .select({ id })
-      .from(notices)
-      .where(and(own, eq(read, false)))
-      .orderBy(...paging.orderBy)
-      .limit(MAX_UNREAD_COUNTED),
+    selectPage(db, { profileId, ...pageStartOf(cursor) }),
+    selectUnread(db, { profileId }),
   ]);
   return {
     ...paging.toPage(rows, (row) => ({ ...row, createdAt: row.createdAt.toISOString() })),

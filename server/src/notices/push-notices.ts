@@ -3,6 +3,7 @@ import { and, eq, inArray, lte, sql } from 'drizzle-orm';
 import { forgetPushToken } from '../accounts/push-token';
 import type { PushSender } from '../adapters/push/push-sender';
 import type { Context } from '../context';
+import { type Placeholders, prepared } from '../db/prepared';
 import { notices, profiles } from '../db/schema';
 import { createTurns } from '../turns';
 
@@ -12,11 +13,11 @@ const FIRST_RETRY_SECONDS = 10;
 const GIVE_UP_MS = HOUR_MS;
 
 /** Claiming sets the next try, so a process that dies mid-send loses nothing. */
-function claimDueNotices({ db, now }: Context) {
+const claimDueNotices = prepared('claim-notices', (db, { now }: Placeholders<{ now: Date }>) => {
   const due = db
     .select({ id: notices.id })
     .from(notices)
-    .where(lte(notices.pushDueAt, now()))
+    .where(lte(notices.pushDueAt, now))
     .orderBy(notices.pushDueAt)
     .limit(BATCH)
     .for('update', { skipLocked: true });
@@ -24,7 +25,7 @@ function claimDueNotices({ db, now }: Context) {
     .update(notices)
     .set({
       pushAttempts: sql`${notices.pushAttempts} + 1`,
-      pushDueAt: sql`${now()}::timestamptz + make_interval(secs => ${FIRST_RETRY_SECONDS} * 2 ^ ${notices.pushAttempts})`,
+      pushDueAt: sql`${now}::timestamptz + make_interval(secs => ${FIRST_RETRY_SECONDS} * 2 ^ ${notices.pushAttempts})`,
     })
     .from(profiles)
     .where(and(sql`${notices.id} = any(array(${due}))`, eq(profiles.id, notices.profileId)))
@@ -41,7 +42,7 @@ function claimDueNotices({ db, now }: Context) {
       outdated: sql<boolean>`${notices.pushAttempts} > 1 and exists (select from ${notices} later
         where later.profile_id = ${profiles}.id and later.subject_id = ${notices}.subject_id and later.created_at > ${notices}.created_at)`,
     });
-}
+});
 
 type ClaimedNotice = Awaited<ReturnType<typeof claimDueNotices>>[number];
 
@@ -67,7 +68,7 @@ async function push(context: Context, sender: PushSender, notice: ClaimedNotice)
 
 /** Sends one batch from the outbox. True when more may be waiting. */
 export async function pushDueNotices(context: Context, sender: PushSender): Promise<boolean> {
-  const claimed = await claimDueNotices(context);
+  const claimed = await claimDueNotices(context.db, { now: context.now() });
   claimed.sort((a, b) => a.createdAt.getTime() - b.createdAt.getTime());
 
   // One subject's notices reach a phone in order; all others go side by side.

@@ -5,10 +5,12 @@ export interface OrderRecord extends Omit<Order, 'createdAt' | 'updatedAt'> {
   createdAt: Date;
   updatedAt: Date;
   timeZone: string;
+  profileId?: string | null;
   requestHash?: string | null;
 }
 
-export function presentOrder({ timeZone, requestHash: _, ...order }: OrderRecord): Order {
+export function presentOrder(record: OrderRecord): Order {
+  const { timeZone, profileId: _owner, requestHash: _hash, ...order } = record;
   const createdAt = inVenueTime(order.createdAt, timeZone);
   return {
     ...order,

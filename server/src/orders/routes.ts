@@ -2,9 +2,10 @@ import type { orderEndpoints } from '@bluehour/core/api/orders';
 import type { Context, StaffCaller } from '../context';
 import type { Handlers } from '../http/handlers';
 import type { Actor } from './change-order';
+import { listOwnOrders, listVenueOrders } from './list-orders';
 import { advanceOrder, cancelOrder } from './order-status';
 import { placeOrder } from './place-order';
-import { listOwnOrders, listVenueOrders, readOwnOrder, readVenueOrder } from './read-orders';
+import { readOwnOrder, readVenueOrder } from './read-orders';
 import { refundLine } from './refunds';
 import { readTakings } from './takings';
 

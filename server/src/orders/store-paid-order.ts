@@ -1,5 +1,5 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import type { Executor } from '../db/database';
+import { attemptWrite, type Database } from '../db/database';
 import type { RequestStamp } from '../db/idempotency';
 import { type Placeholders, prepared } from '../db/prepared';
 import { orderLines, orders } from '../db/schema';
@@ -80,15 +80,18 @@ const insertPaidOrder = prepared('store-paid-order', (db, order: Placeholders<Va
  * One statement, and so one transaction: it locks the wallet, debits it unless that would overdraw
  * it, and writes the payment, the order, its lines and the staff's notices. Returns the reference.
  */
-export async function storePaidOrder(db: Executor, order: PaidOrder): Promise<string> {
+export async function storePaidOrder(db: Database, order: PaidOrder): Promise<string> {
   const itemCount = order.lines.reduce((sum, line) => sum + line.qty, 0);
-  const [placed] = await insertPaidOrder(db, {
+  const values = {
     ...order,
     debitMinor: -order.totalMinor,
     linesJson: JSON.stringify(
       order.lines.map((line, sortOrder) => ({ ...line, orderId: order.id, sortOrder })),
     ),
     staffNotice: `${itemCount} ${itemCount === 1 ? 'item' : 'items'} for ${order.tableLabel}`,
-  }).catch(explainOverdraft);
+  };
+  const [placed] = await attemptWrite(db, (on) => insertPaidOrder(on, values)).catch(
+    explainOverdraft,
+  );
   return placed!.reference;
 }

@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../db/database';
+import { type Placeholders, prepared } from '../db/prepared';
 import { venues } from '../db/schema';
 import { found } from '../refusal';
 import { type Schedule, scheduleColumns } from '../venues/schedule';
@@ -12,7 +13,9 @@ export interface BookedVenue extends Schedule {
   stayMinutes: number;
 }
 
-function selectVenue(db: Executor, venueId: string) {
+type Which = Placeholders<{ venueId: string }>;
+
+function selectVenue(db: Executor, { venueId }: Which) {
   const { id, active, seats, stayMinutes } = venues;
   return db
     .select({ id, active, seats, stayMinutes, ...scheduleColumns })
@@ -20,13 +23,18 @@ function selectVenue(db: Executor, venueId: string) {
     .where(eq(id, venueId));
 }
 
+const findVenue = prepared('booked-venue', selectVenue);
+const findAndLockVenue = prepared('lock-venue', (db, which: Which) =>
+  selectVenue(db, which).for('no key update'),
+);
+
 export async function readVenue(db: Executor, venueId: string): Promise<BookedVenue> {
-  const [venue] = await selectVenue(db, venueId);
+  const [venue] = await findVenue(db, { venueId });
   return found(venue, 'Venue');
 }
 
 /** Whoever takes seats holds this lock, so two parties cannot both get the last ones. It never holds up an order. */
 export async function lockVenue(tx: Executor, venueId: string): Promise<BookedVenue> {
-  const [venue] = await selectVenue(tx, venueId).for('no key update');
+  const [venue] = await findAndLockVenue(tx, { venueId });
   return found(venue, 'Venue');
 }

@@ -1,18 +1,20 @@
 import type { Page } from '@bluehour/core/api/fields';
 import type { Reservation, StaffReservation } from '@bluehour/core/api/reservations';
 import type { Received } from '@bluehour/core/api/routes';
-import { and, eq, getTableColumns, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, not, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Executor } from '../db/database';
-import { pageByTime } from '../db/paging';
+import { pageByTime, type PageStart, pageStartOf } from '../db/paging';
+import { type Placeholders, prepared } from '../db/prepared';
 import { profiles, reservationIsLive, reservations, venues } from '../db/schema';
 import { found } from '../refusal';
 import { inVenueTime } from '../venues/zone-time';
 import { answerBy } from './answer-deadline';
 import { changeOf } from './seats';
 
-export const ofGuest = (profileId: string): SQL => eq(reservations.profileId, profileId);
-export const atVenue = (venueId: string): SQL => eq(reservations.venueId, venueId);
+export const ofGuest = (profileId: string | Placeholder): SQL =>
+  eq(reservations.profileId, profileId);
+export const atVenue = (venueId: string | Placeholder): SQL => eq(reservations.venueId, venueId);
 export const withId = (id: string, scope?: SQL): SQL => and(eq(reservations.id, id), scope)!;
 
 export function selectBookings(db: Executor) {
@@ -78,27 +80,41 @@ export function presentToStaff(
   return { ...presentToGuest(booking), checkInCode: null, guestName, guestPhone, load };
 }
 
+// It stays upcoming through the stay, so that a late guest still has the check-in code at hand.
+const isUpcoming = (moment: Placeholder): SQL =>
+  sql`(${reservationIsLive} and ${reservations.startsAt} + make_interval(mins => ${venues.stayMinutes}) > ${moment})`;
+
+const soonestFirst = pageByTime(reservations, { by: 'startsAt', first: 'oldest' });
+const latestFirst = pageByTime(reservations, { by: 'startsAt', first: 'newest' });
+
+const selectOwnPage = prepared(
+  'own-bookings',
+  (db, page: Placeholders<PageStart & { profileId: string; upcomingAt?: Date; pastAt?: Date }>) => {
+    const { profileId, upcomingAt, pastAt } = page;
+    const paging = upcomingAt ? soonestFirst : latestFirst;
+    return selectBookings(db)
+      .where(
+        and(
+          ofGuest(profileId),
+          upcomingAt && isUpcoming(upcomingAt),
+          pastAt && not(isUpcoming(pastAt)),
+          paging.where(page),
+        ),
+      )
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit);
+  },
+);
+
 export async function listOwnReservations(
   { db, now }: Context,
   profileId: string,
   { show, cursor }: Received<'GET /reservations', 'query'>,
 ): Promise<Page<Reservation>> {
-  // It stays upcoming through the stay, so that a late guest still has the check-in code at hand.
-  const upcoming = sql`(${reservationIsLive} and ${reservations.startsAt} + make_interval(mins => ${venues.stayMinutes}) > ${now()})`;
-  const paging = pageByTime(reservations, {
-    by: 'startsAt',
-    first: show === 'upcoming' ? 'oldest' : 'newest',
-    cursor,
+  const rows = await selectOwnPage(db, {
+    profileId,
+    ...{ all: {}, upcoming: { upcomingAt: now() }, past: { pastAt: now() } }[show],
+    ...pageStartOf(cursor),
   });
-  const rows = await selectBookings(db)
-    .where(
-      and(
-        ofGuest(profileId),
-        { all: undefined, upcoming, past: not(upcoming) }[show],
-        paging.where,
-      ),
-    )
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
-  return paging.toPage(rows, presentToGuest);
+  return (show === 'upcoming' ? soonestFirst : latestFirst).toPage(rows, presentToGuest);
 }

@@ -83,22 +83,22 @@ export function peakSeatsHeld(holders: SeatHolder[], startMs: number, stayMinute
   const stayMs = stayMinutes * MINUTE_MS;
   const seatsAt = (moment: number, { startsAt, partySize }: Wish): number =>
     startsAt.getTime() <= moment && moment < startsAt.getTime() + stayMs ? partySize : 0;
-
-  // The room gets fuller only when a party comes, so those are the moments to look at.
-  const arrivals = holders.flatMap(({ wishes }) =>
-    wishes.map(({ startsAt }) => startsAt.getTime()),
+  const overlapping = holders.filter(({ wishes }) =>
+    wishes.some(({ startsAt }) => Math.abs(startsAt.getTime() - startMs) < stayMs),
   );
-  const moments = new Set([
-    startMs,
-    ...arrivals.filter((arrival) => arrival > startMs && arrival < startMs + stayMs),
-  ]);
+  const heldAt = (moment: number): number =>
+    overlapping.reduce(
+      (held, { wishes }) =>
+        held + wishes.reduce((most, wish) => Math.max(most, seatsAt(moment, wish)), 0),
+      0,
+    );
+
+  // The room gets fuller only when a party comes, and parties come only at the few slots of a stay.
+  const moments = new Set([startMs]);
+  for (const { wishes } of overlapping)
+    for (const { startsAt } of wishes) moments.add(startsAt.getTime());
   return Math.max(
-    ...[...moments].map((moment) =>
-      holders.reduce(
-        (held, { wishes }) => held + Math.max(...wishes.map((wish) => seatsAt(moment, wish))),
-        0,
-      ),
-    ),
+    ...[...moments].filter((moment) => moment >= startMs && moment < startMs + stayMs).map(heldAt),
   );
 }
 

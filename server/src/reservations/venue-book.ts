@@ -3,7 +3,9 @@ import type { Received, Reply } from '@bluehour/core/api/routes';
 import { LIMITS } from '@bluehour/core/limits';
 import { and, eq, gte, inArray, sql } from 'drizzle-orm';
 import type { Context } from '../context';
-import { pageByTime } from '../db/paging';
+import type { Executor } from '../db/database';
+import { pageByTime, type PageStart, pageStartOf } from '../db/paging';
+import { type OrPlaceholders, type Placeholders, prepared } from '../db/prepared';
 import { profiles, reservationAwaitsAnswer, reservationIsLive, reservations } from '../db/schema';
 import { holdsEveryWord } from '../db/text-search';
 import { nightOf, workingNightOf } from '../venues/schedule';
@@ -21,6 +23,46 @@ import { changeOf, peakSeatsHeld, readSeatHolders } from './seats';
 const askedStartOf = (booking: Booking): number =>
   (changeOf(booking) ?? booking).startsAt.getTime();
 
+interface BookPage extends PageStart {
+  venueId: string;
+  liveOn?: string;
+  liveFrom?: string;
+  awaitingAnswer?: true;
+  confirmedOn?: string;
+}
+
+const paging = pageByTime(reservations, {
+  by: 'startsAt',
+  first: 'oldest',
+  size: LIMITS.staffPageSize,
+});
+const wasConfirmed = inArray(reservations.status, ['confirmed', 'completed', 'no_show']);
+
+function selectPage(db: Executor, page: OrPlaceholders<BookPage>, search?: string) {
+  const { venueId, liveOn, liveFrom, awaitingAnswer, confirmedOn } = page;
+  const { night } = reservations;
+  return selectBookings(db)
+    .where(
+      and(
+        atVenue(venueId),
+        liveOn ? and(reservationIsLive, eq(night, liveOn)) : undefined,
+        liveFrom ? and(reservationIsLive, gte(night, liveFrom)) : undefined,
+        awaitingAnswer ? reservationAwaitsAnswer : undefined,
+        confirmedOn ? and(wasConfirmed, eq(night, confirmedOn)) : undefined,
+        search
+          ? holdsEveryWord(sql`public.search_text(${profiles.displayName})`, search)
+          : undefined,
+        paging.where(page),
+      ),
+    )
+    .orderBy(...paging.orderBy)
+    .limit(paging.limit);
+}
+
+const selectWholePage = prepared('venue-bookings', (db, page: Placeholders<BookPage>) =>
+  selectPage(db, page),
+);
+
 export async function listVenueReservations(
   context: Context,
   venueId: string,
@@ -30,28 +72,13 @@ export async function listVenueReservations(
   const venue = await readVenue(db, venueId);
   const tonight = workingNightOf(venue, now());
   const shown = {
-    live: and(
-      reservationIsLive,
-      date ? eq(reservations.night, date) : gte(reservations.night, tonight),
-    ),
-    requests: reservationAwaitsAnswer,
-    night: and(
-      eq(reservations.night, date ?? tonight),
-      inArray(reservations.status, ['confirmed', 'completed', 'no_show']),
-    ),
+    live: date ? { liveOn: date } : { liveFrom: tonight },
+    requests: { awaitingAnswer: true as const },
+    night: { confirmedOn: date ?? tonight },
   }[show];
-  const named = q ? holdsEveryWord(sql`public.search_text(${profiles.displayName})`, q) : undefined;
-
-  const paging = pageByTime(reservations, {
-    by: 'startsAt',
-    first: 'oldest',
-    cursor,
-    size: LIMITS.staffPageSize,
-  });
-  const rows = await selectBookings(db)
-    .where(and(atVenue(venueId), shown, named, paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const page = { venueId, ...shown, ...pageStartOf(cursor) };
+  // A search has a condition for each word, so it cannot be prepared.
+  const rows = await (q ? selectPage(db, page, q) : selectWholePage(db, page));
 
   return { ...paging.toPage(rows, await presenterWithLoad(context, venue, rows)), tonight };
 }

@@ -9,48 +9,31 @@ import type { Executor } from '../db/database';
 import { readCursor, writeCursor } from '../db/paging';
 import { venues } from '../db/schema';
 import { holdsEveryWord } from '../db/text-search';
+import { MAX_RESPELT_WORDS, respell } from './spelling';
 import { chordFrom, toVenueCard, venueCardColumns } from './venue-cards';
 
 type VenueQuery = Received<'GET /venues', 'query'>;
 
-const listPlace = z.tuple([z.enum(['exact', 'similar']), z.number(), id]);
+const AS_TYPED = 0;
+
+/** How many respelt words were searched for, then the rank and id of the last venue. */
+const listPlace = z.tuple([z.int().min(AS_TYPED).max(MAX_RESPELT_WORDS), z.number(), id]);
 type ListPlace = z.infer<typeof listPlace>;
-type Matching = ListPlace[0];
 
 // "Open now" is decided here, not in SQL, so a page reads at most this many candidates at each step.
 const OPEN_NOW_BATCHES = [60, 300, 1000];
 
 const RATING_RANK = sql<number>`(-coalesce(${venues.rating}, -1)::float8)`;
 
-function criteriaFor(query: VenueQuery, matching: Matching): { filter?: SQL; rank: SQL<number> } {
-  if (matching === 'similar') {
-    const search = sql`public.search_text(${query.q ?? ''})`;
-    return {
-      filter: sql`${search} <% ${venues.searchName}`,
-      rank: sql`(${search} <<-> ${venues.searchName})::float8`,
-    };
-  }
-  return {
-    filter: query.q ? holdsEveryWord(venues.searchName, query.q) : undefined,
-    rank: chordFrom(query) ?? RATING_RANK,
-  };
-}
-
-function readRanked(
-  db: Executor,
-  query: VenueQuery,
-  matching: Matching,
-  after: ListPlace | undefined,
-  count: number,
-) {
-  const { filter, rank } = criteriaFor(query, matching);
+function readRanked(db: Executor, query: VenueQuery, after: ListPlace | undefined, count: number) {
+  const rank = chordFrom(query) ?? RATING_RANK;
   const wanted = and(
     sql`${venues.active}`,
-    filter,
+    query.q ? holdsEveryWord(venues.searchName, query.q) : undefined,
     after && sql`(${rank}, ${venues.id}) > (${after[1]}::float8, ${after[2]})`,
   );
   // The distance index cannot sort by id as well, so it hands over all ties and those are sorted.
-  const byDistance = matching === 'exact' && query.lat !== undefined;
+  const byDistance = query.lat !== undefined;
   const nearest = sql`${venues.id} in (select id from ${venues} where ${wanted} order by ${rank} fetch first ${sql.raw(String(count))} rows with ties)`;
   return db
     .select({ ...venueCardColumns(query), rank })
@@ -63,32 +46,47 @@ function readRanked(
 async function readPage(
   { db, now }: Context,
   query: VenueQuery,
-  matching: Matching,
+  respeltWords: number,
   start?: ListPlace,
 ): Promise<Page<Venue>> {
   const items: Venue[] = [];
   let after = start;
   for (const count of query.openNow ? OPEN_NOW_BATCHES : [LIMITS.pageSize + 1]) {
-    const rows = await readRanked(db, query, matching, after, count);
+    const rows = await readRanked(db, query, after, count);
     for (const row of rows) {
       if (after && items.length === LIMITS.pageSize)
         return { items, nextCursor: writeCursor(after) };
       const venue = toVenueCard(row, now());
       if (venue.openNow || !query.openNow) items.push(venue);
-      after = [matching, row.rank, row.id];
+      after = [respeltWords, row.rank, row.id];
     }
     if (rows.length < count) return { items, nextCursor: null };
   }
   return { items, nextCursor: after ? writeCursor(after) : null };
 }
 
-/** Names that only resemble the search are offered when none holds it, closest spelling first. */
+/** A search that finds nothing is respelt, and then loses its commonest words until it does. */
 export async function listVenues(context: Context, query: VenueQuery): Promise<Page<Venue>> {
+  let words: string[] | undefined;
+  const respelt = async (): Promise<string[]> =>
+    (words ??= await respell(context.db, query.q ?? ''));
+
+  async function search(wordCount: number, after?: ListPlace): Promise<Page<Venue>> {
+    const q = wordCount === AS_TYPED ? query.q : (await respelt()).slice(0, wordCount).join(' ');
+    return readPage(context, { ...query, q: q || query.q }, wordCount, after);
+  }
+
   if (query.cursor) {
     const after = readCursor(query.cursor, listPlace);
-    return readPage(context, query, after[0], after);
+    return search(after[0], after);
   }
-  const page = await readPage(context, query, 'exact');
-  const nothingFound = page.items.length === 0 && !page.nextCursor;
-  return query.q && nothingFound ? readPage(context, query, 'similar') : page;
+  let page = await search(AS_TYPED);
+  if (!query.q || !isEmpty(page)) return page;
+  for (let count = (await respelt()).length; count > 0 && isEmpty(page); count--)
+    page = await search(count);
+  return page;
+}
+
+function isEmpty({ items, nextCursor }: Page<Venue>): boolean {
+  return items.length === 0 && !nextCursor;
 }

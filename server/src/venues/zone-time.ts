@@ -4,15 +4,18 @@ import { LRUCache } from 'lru-cache';
 
 // Clocks change only on the quarter hour, and asking Intl is slow, so offsets are kept by quarter.
 const QUARTER_MS = 15 * MINUTE_MS;
-const offsets = new LRUCache<string, number>({ max: 20_000 });
+const offsetsByZone = new LRUCache<string, LRUCache<number, number>>({
+  max: 500,
+  memoMethod: (timeZone) =>
+    new LRUCache({
+      max: 2_000,
+      memoMethod: (quarter) => Math.round(tzOffset(timeZone, new Date(quarter * QUARTER_MS))),
+    }),
+});
 
 /** NaN for a zone that is not known. */
 function offsetMinutesAt(timeZone: string, instantMs: number): number {
-  const key = `${timeZone} ${Math.floor(instantMs / QUARTER_MS)}`;
-  let minutes = offsets.get(key);
-  if (minutes === undefined)
-    offsets.set(key, (minutes = Math.round(tzOffset(timeZone, new Date(instantMs)))));
-  return minutes;
+  return offsetsByZone.memo(timeZone).memo(Math.floor(instantMs / QUARTER_MS));
 }
 
 /** An unknown zone counts as UTC, so that one bad venue cannot break a list that it is in. */

@@ -2,7 +2,8 @@ import type { Page } from '@bluehour/core/api/fields';
 import type { WalletTransaction } from '@bluehour/core/api/wallet';
 import { and, eq } from 'drizzle-orm';
 import type { Executor } from '../db/database';
-import { pageByTime } from '../db/paging';
+import { pageByTime, type PageStart, pageStartOf } from '../db/paging';
+import { type Placeholders, prepared } from '../db/prepared';
 import { orders, venues, walletTransactions } from '../db/schema';
 import { found } from '../refusal';
 
@@ -38,16 +39,23 @@ function present(
   };
 }
 
+const paging = pageByTime(walletTransactions, { by: 'createdAt', first: 'newest' });
+
+const selectPage = prepared(
+  'transactions',
+  (db, page: Placeholders<PageStart & { profileId: string }>) =>
+    selectTransactions(db)
+      .where(and(eq(walletTransactions.profileId, page.profileId), paging.where(page)))
+      .orderBy(...paging.orderBy)
+      .limit(paging.limit),
+);
+
 export async function listTransactions(
   db: Executor,
   profileId: string,
   cursor?: string,
 ): Promise<Page<WalletTransaction>> {
-  const paging = pageByTime(walletTransactions, { by: 'createdAt', first: 'newest', cursor });
-  const rows = await selectTransactions(db)
-    .where(and(eq(walletTransactions.profileId, profileId), paging.where))
-    .orderBy(...paging.orderBy)
-    .limit(paging.limit);
+  const rows = await selectPage(db, { profileId, ...pageStartOf(cursor) });
   return paging.toPage(rows, present);
 }
 

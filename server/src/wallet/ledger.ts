@@ -1,7 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 import type { Executor } from '../db/database';
 import { violates } from '../db/failures';
-import type { Placeholders } from '../db/prepared';
+import type { OrPlaceholders } from '../db/prepared';
 import { wallets, walletTransactions } from '../db/schema';
 import { Refusal } from '../refusal';
 import { lastingAlert } from './top-up-alerts';
@@ -18,8 +18,6 @@ interface LedgerEntry {
   providerRef?: string;
   reason?: string | null;
 }
-
-type OrPlaceholders<Values> = { [Name in keyof Values]: Values[Name] | Placeholders<Values>[Name] };
 
 /** Takes the wallet's row lock. The table's own check refuses an overdraft. */
 function moveBalance(

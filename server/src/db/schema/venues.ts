@@ -18,6 +18,9 @@ import { hasLength, instantNow, isBetween, primaryId } from './columns';
 
 const cube = customType<{ data: string }>({ dataType: () => 'cube' });
 
+// Otherwise new entries wait in a list that every search has to read, until the next vacuum.
+const SEARCHED_OFTEN = { fastupdate: false };
+
 export const venues = pgTable(
   'venues',
   {
@@ -61,7 +64,16 @@ export const venues = pgTable(
     index('venues_by_rating')
       .on(sql`(-coalesce(${t.rating}, -1)::float8)`, t.id)
       .where(sql`${t.active}`),
-    index('venues_by_name').using('gin', t.searchName.op('gin_trgm_ops')),
+    index('venues_by_name').using('gin', t.searchName.op('gin_trgm_ops')).with(SEARCHED_OFTEN),
+  ],
+);
+
+/** The words in the names of active venues, for correcting a search. A trigger keeps the counts. */
+export const venueWords = pgTable(
+  'venue_words',
+  { word: text().primaryKey(), uses: integer().notNull() },
+  (t) => [
+    index('venue_words_by_spelling').using('gin', t.word.op('gin_trgm_ops')).with(SEARCHED_OFTEN),
   ],
 );
 

@@ -1,0 +1,38 @@
+import DataLoader from 'dataloader';
+import { type Column, type SQL, sql } from 'drizzle-orm';
+import type { Executor } from './database';
+import { type Placeholders, type Preparable, prepared } from './prepared';
+
+/**
+ * A look-up by key, where those that arrive in one turn of the event loop share one statement.
+ * Nothing is remembered: every caller gets a row that was read after it asked.
+ */
+export function gathered<Row>(
+  name: string,
+  build: (db: Executor, isAskedFor: (key: Column) => SQL) => Preparable<Row[]>,
+  keyOf: (row: Row) => string,
+): (db: Executor, key: string) => Promise<Row | undefined> {
+  const selectRows = prepared(name, (db, { keys }: Placeholders<{ keys: readonly string[] }>) =>
+    build(
+      db,
+      // The subquery hides the number of keys, for which PostgreSQL would plan afresh every time.
+      (key) => sql`${key} = any(array(select unnest(${keys}::${sql.raw(key.getSQLType())}[])))`,
+    ),
+  );
+
+  function createLoader(db: Executor): DataLoader<string, Row | undefined> {
+    return new DataLoader(
+      async (keys) => {
+        const rows = new Map((await selectRows(db, { keys })).map((row) => [keyOf(row), row]));
+        return keys.map((key) => rows.get(key));
+      },
+      { cache: false, batchScheduleFn: setImmediate },
+    );
+  }
+
+  const loaders = new WeakMap<Executor, DataLoader<string, Row | undefined>>();
+  return (db, key) => {
+    if (!loaders.has(db)) loaders.set(db, createLoader(db));
+    return loaders.get(db)!.load(key);
+  };
+}
