@@ -15,7 +15,7 @@ import { BookingsTab } from './bookings/BookingsTab';
 import { DiscoverTab } from './discover/DiscoverTab';
 import { ScanTab } from './ordering/ScanTab';
 import { ProfileTab } from './profile/ProfileTab';
-import { tabOptions, useTabBarLook } from './tab-options';
+import { renderTabScene, tabOptions, useTabBarLook } from './tab-options';
 import { WalletTab } from './wallet/WalletTab';
 
 const Tab = createBottomTabNavigator<GuestTabParams>();
@@ -52,7 +52,7 @@ export function GuestTabs({ navigation }: RootScreenProps<'Guest'>): ReactNode {
 
   return (
     <>
-      <Tab.Navigator screenOptions={look} tabBar={renderTabBar}>
+      <Tab.Navigator screenOptions={look} screenLayout={renderTabScene} tabBar={renderTabBar}>
         <Tab.Screen
           name="Discover"
           component={DiscoverTab}

@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { PHONE_WIDTH } from '@/constants/layout';
+import { themedStyles } from '@/hooks/theme';
 import type { RootStackParams } from '@/types/navigation';
 import { ReserveScreen } from './bookings/ReserveScreen';
 import { VenueScreen } from './discover/VenueScreen';
@@ -18,6 +18,7 @@ const Stack = createNativeStackNavigator<RootStackParams>();
 
 /** Staff land in staff mode. When their flag is revoked, its screens go and the guest tabs take over. */
 export function RootNavigator({ staffVenueId }: { staffVenueId: string | null }): ReactNode {
+  const styles = useStyles();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {staffVenueId !== null && (
@@ -45,6 +46,11 @@ export function RootNavigator({ staffVenueId }: { staffVenueId: string | null })
   );
 }
 
-const styles = StyleSheet.create({
-  phoneColumn: { width: '100%', maxWidth: PHONE_WIDTH, alignSelf: 'center' },
-});
+const useStyles = themedStyles((colors) => ({
+  phoneColumn: {
+    width: '100%',
+    maxWidth: PHONE_WIDTH,
+    alignSelf: 'center',
+    boxShadow: `0 0 0 1px ${colors.line}`,
+  },
+}));

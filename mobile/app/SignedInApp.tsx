@@ -9,9 +9,11 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { Platform } from 'react-native';
+import { Spinner } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/NotLoaded';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { Wordmark } from '@/components/ui/Wordmark';
 import { CardCheckoutHost } from '@/components/wallet/CardCheckoutHost';
 import { CurrencyContext } from '@/contexts/currency';
 import { LiveProvider } from '@/contexts/live';
@@ -37,11 +39,15 @@ export function SignedInApp(): ReactNode {
   const baseTheme = useThemeName() === 'dark' ? DarkTheme : DefaultTheme;
   const navigation = useNavigationContainerRef<RootStackParams>();
   const [navigationReady, setNavigationReady] = useState(false);
+  const [pushed, setPushed] = useState(false);
 
   if (!deployment.data) {
     return (
-      <Column fill centered>
-        <NotLoaded query={deployment} cards={0} />
+      <Column fill centered gap={24}>
+        <Wordmark />
+        <NotLoaded query={deployment}>
+          <Spinner />
+        </NotLoaded>
       </Column>
     );
   }
@@ -66,8 +72,9 @@ export function SignedInApp(): ReactNode {
           linking={BROWSER_HISTORY}
           documentTitle={{ enabled: false }}
           onReady={() => setNavigationReady(true)}
+          onStateChange={(state) => setPushed(Boolean(state?.index))}
         >
-          <ToastHost>
+          <ToastHost besideBack={pushed}>
             <CardCheckoutHost>
               <PortalProvider>
                 <RootNavigator staffVenueId={staffVenueId} />

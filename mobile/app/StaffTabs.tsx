@@ -9,7 +9,7 @@ import { DoorTab } from './staff/DoorTab';
 import { QueueTab } from './staff/QueueTab';
 import { StockTab } from './staff/StockTab';
 import { TakingsTab } from './staff/TakingsTab';
-import { tabOptions, useTabBarLook } from './tab-options';
+import { renderTabScene, tabOptions, useTabBarLook } from './tab-options';
 
 const Tab = createBottomTabNavigator<StaffTabParams>();
 
@@ -22,7 +22,7 @@ export function StaffTabs(): ReactNode {
   useScreenKeptAwake();
 
   return (
-    <Tab.Navigator screenOptions={look}>
+    <Tab.Navigator screenOptions={look} screenLayout={renderTabScene}>
       <Tab.Screen
         name="Queue"
         component={QueueTab}

@@ -1,6 +1,9 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Layout';
 import { TEXT_STYLES } from '@/constants/typography';
 import { usePalette } from '@/hooks/theme';
 
@@ -16,7 +19,8 @@ export function useTabBarLook(): BottomTabNavigationOptions {
     tabBarBadgeStyle: {
       fontFamily: TEXT_STYLES.tag.fontFamily,
       fontSize: 11,
-      end: -12,
+      start: 20,
+      end: 'auto',
       color: colors.white,
       backgroundColor: colors.dangerFill,
     },
@@ -33,4 +37,17 @@ export function tabOptions(title: string, icon: IconName, waiting = 0): BottomTa
     tabBarBadge: waiting || undefined,
     tabBarAccessibilityLabel: waiting ? `${title}, ${waiting} waiting` : title,
   };
+}
+
+/** A browser keeps the other tabs in the page, where the Tab key would wander into them. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Column fill inert={!useIsFocused()}>
+      {children}
+    </Column>
+  );
+}
+
+export function renderTabScene({ children }: { children: ReactNode }): ReactElement {
+  return <TabScene>{children}</TabScene>;
 }

@@ -5,7 +5,12 @@ export interface Toast {
   title: string;
   body?: string;
   tone?: Extract<ToneName, 'green' | 'blue' | 'amber' | 'red'>;
+  /** For the few moments worth a cheer. */
+  festive?: boolean;
   onPress?(): void;
 }
 
-export const [ToastContext, useToast] = createRequiredContext<(toast: Toast) => void>('toasts');
+/** Returns the way to take that toast down early. */
+type ShowToast = (toast: Toast) => () => void;
+
+export const [ToastContext, useToast] = createRequiredContext<ShowToast>('toasts');

@@ -42,6 +42,7 @@ export function useNoticeBanners(isOnScreen: (subject: PushNotice['subject']) =>
   const latest = useLatestNotices().data?.items;
   const knownIds = useRef<Set<string>>(null);
   const shownBy = useRef(new Map<string, 'push' | 'poll'>());
+  const lastBanner = useRef<{ subjectId: string; takeDown(): void }>(null);
 
   const showBanner = useEffectEvent(
     ({ title, body, subject }: PushNotice, source: 'push' | 'poll') => {
@@ -50,8 +51,11 @@ export function useNoticeBanners(isOnScreen: (subject: PushNotice['subject']) =>
       if (earlierSource && earlierSource !== source) return void shownBy.current.delete(text);
       shownBy.current.set(text, source);
       refreshSubjects();
-      if (!isOnScreen(subject))
-        showToast({ tone: 'blue', title, body, onPress: () => openNotice(subject) });
+      // Older news of the same thing would contradict the screen under it.
+      if (lastBanner.current?.subjectId === subject.id) lastBanner.current.takeDown();
+      if (isOnScreen(subject)) return;
+      const takeDown = showToast({ tone: 'blue', title, body, onPress: () => openNotice(subject) });
+      lastBanner.current = { subjectId: subject.id, takeDown };
     },
   );
 

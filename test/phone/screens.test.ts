@@ -67,7 +67,7 @@ test('every staff screen renders', async () => {
   expectText('Tap when they arrive');
   await tap('Check in');
   expect(camera()).toBeDefined();
-  await tap('Done');
+  await tap('Back');
 
   await openTab('Menu');
   expectText('Mark sold out');

@@ -26,6 +26,7 @@ export function DiscoverTab(): ReactNode {
     setOpenNow(false);
   }
 
+  const nothingListed = venues.data ? venues.data.items.length === 0 : !venues.isFetching;
   const narrowed = search !== '' || openNow;
   return (
     <Screen
@@ -52,7 +53,8 @@ export function DiscoverTab(): ReactNode {
         skeleton={{ photoHeight: 160 }}
         renderItem={(venue) => <VenueCard venue={venue} />}
         header={
-          !search && (
+          !search &&
+          !nothingListed && (
             <>
               {!openNow && <TrendingRow />}
               <LocationOffer />

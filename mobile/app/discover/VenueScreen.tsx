@@ -1,33 +1,28 @@
-import { useIsFocused } from '@react-navigation/native';
-import { LinearGradient } from 'expo-linear-gradient';
-import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FavouriteButton } from '@/components/discover/FavouriteButton';
 import { Gallery, GALLERY_OVERLAP } from '@/components/discover/Gallery';
 import { VenueFacts } from '@/components/discover/VenueFacts';
+import { VenueHeader } from '@/components/discover/VenueHeader';
 import { WeeklyHours } from '@/components/discover/WeeklyHours';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { FLOATING_ACTION_CLEARANCE, FloatingAction } from '@/components/ui/FloatingAction';
-import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/NotLoaded';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { GUTTER } from '@/constants/layout';
+import { GUTTER, HEADER_HEIGHT } from '@/constants/layout';
 import { useOnline } from '@/hooks/online';
 import { useWhereabouts } from '@/hooks/position';
-import { usePalette } from '@/hooks/theme';
 import { useVenue } from '@/hooks/venues';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function VenueScreen({ route, navigation }: RootScreenProps<'Venue'>): ReactNode {
   const query = useVenue(route.params.venueId, useWhereabouts().position);
   const online = useOnline();
-  const focused = useIsFocused();
-  const colors = usePalette();
-  const { top } = useSafeAreaInsets();
+  const [cardsTop, setCardsTop] = useState(Infinity);
+  const [overPhoto, setOverPhoto] = useState(true);
+  const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
   const venue = query.data;
 
   if (!venue) {
@@ -42,18 +37,19 @@ export function VenueScreen({ route, navigation }: RootScreenProps<'Venue'>): Re
 
   return (
     <Column fill>
-      {focused && <StatusBar style="light" />}
-      <LinearGradient
-        colors={[colors.deepScrim, colors.clear]}
-        style={[styles.overlay, { height: top * 1.5 }]}
-      />
-      <Row style={[styles.overlay, styles.buttons, { top: top + 10 }]}>
-        <IconButton icon="arrow-back" ground="scrim" label="Back" onPress={navigation.goBack} />
-        <FavouriteButton venue={venue} overPhoto />
-      </Row>
-      <ScrollView>
+      <VenueHeader venue={venue} freshness={query} overPhoto={overPhoto} />
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent }) =>
+          setOverPhoto(nativeEvent.contentOffset.y + headerHeight < cardsTop)
+        }
+      >
         <Gallery venue={venue} />
-        <Column gap={16} style={styles.cards}>
+        <Column
+          gap={16}
+          style={styles.cards}
+          onLayout={({ nativeEvent }) => setCardsTop(nativeEvent.layout.y)}
+        >
           <VenueFacts venue={venue} />
           {venue.description !== '' && (
             <Card title="About" gap={8}>
@@ -79,8 +75,6 @@ export function VenueScreen({ route, navigation }: RootScreenProps<'Venue'>): Re
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', left: 0, right: 0, zIndex: 1, pointerEvents: 'box-none' },
-  buttons: { justifyContent: 'space-between', paddingHorizontal: GUTTER },
   cards: {
     marginTop: -GALLERY_OVERLAP,
     paddingHorizontal: GUTTER,

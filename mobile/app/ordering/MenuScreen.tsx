@@ -13,7 +13,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useMoney } from '@/contexts/currency';
 import { useTableLabelAt, useVisit } from '@/hooks/cart';
 import { useMenu } from '@/hooks/menus';
-import { useAppNavigation } from '@/hooks/navigation';
+import { useAppNavigation, useOpenGuestTab } from '@/hooks/navigation';
 import type { RootScreenProps } from '@/types/navigation';
 import { itemCountOf } from '@/utils/cart-lines';
 import { countOf } from '@/utils/wording';
@@ -22,6 +22,7 @@ import { countOf } from '@/utils/wording';
 export function MenuScreen({ route }: RootScreenProps<'Menu'>): ReactNode {
   const { venueId } = route.params;
   const menu = useMenu(venueId);
+  const openTab = useOpenGuestTab();
   const tableLabel = useTableLabelAt(venueId);
   const [openItem, setOpenItem] = useState<MenuItem>();
   const atTable = tableLabel !== undefined;
@@ -52,7 +53,12 @@ export function MenuScreen({ route }: RootScreenProps<'Menu'>): ReactNode {
             {atTable ? (
               <LastRound venueId={venueId} />
             ) : (
-              <Banner tone="blue" icon="qr-code" title="To order, scan the code on your table" />
+              <Banner
+                tone="blue"
+                icon="qr-code"
+                title="To order, scan the code on your table"
+                link={{ label: 'Scan', onPress: () => openTab('Scan') }}
+              />
             )}
           </>
         }

@@ -47,9 +47,7 @@ export function ScanTab(): ReactNode {
             <Row gap={12}>
               <Thumbnail imageKey={visit.venue.coverKey} size={44} />
               <Column fill>
-                <AppText variant="strong" numberOfLines={1}>
-                  Back to the menu at {visit.table.label}
-                </AppText>
+                <AppText variant="strong">Back to the menu at {visit.table.label}</AppText>
                 <AppText variant="detail" numberOfLines={1}>
                   {visit.venue.name}
                 </AppText>

@@ -1,14 +1,11 @@
 import type { SignedIn } from '@bluehour/core/api/accounts';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Image } from 'expo-image';
 import { type ReactNode, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import mark from '@/assets/images/mark.png';
 import { SignInChoices } from '@/components/sign-in/SignInChoices';
-import { AppText } from '@/components/ui/AppText';
-import { Column } from '@/components/ui/Layout';
 import { OfflineBanner } from '@/components/ui/OfflineBanner';
+import { Wordmark } from '@/components/ui/Wordmark';
 import { createQueryClient } from '@/services/account-cache';
 
 export function SignInScreen({
@@ -22,15 +19,7 @@ export function SignInScreen({
       <SafeAreaView edges={['top', 'bottom']} style={styles.screen}>
         <OfflineBanner />
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-          <Column centered gap={8}>
-            <Image source={mark} accessibilityLabel="" style={styles.mark} />
-            <AppText variant="display" heading={1} style={styles.wordmark}>
-              Bluehour
-            </AppText>
-            <AppText variant="detail" centered>
-              Find a bar, book a table, order from your seat.
-            </AppText>
-          </Column>
+          <Wordmark />
           <QueryClientProvider client={queryClient}>
             <SignInChoices onSignedIn={onSignedIn} />
           </QueryClientProvider>
@@ -51,6 +40,4 @@ const styles = StyleSheet.create({
     maxWidth: 420,
     alignSelf: 'center',
   },
-  mark: { width: 112, height: 112, marginBottom: 8 },
-  wordmark: { textTransform: 'uppercase', letterSpacing: 2 },
 });

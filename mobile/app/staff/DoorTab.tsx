@@ -63,7 +63,7 @@ export function DoorTab({
           empty={{
             icon: 'calendar-outline',
             title: 'No requests waiting',
-            hint: 'New booking requests appear here by themselves.',
+            hint: 'A new request appears here as soon as a guest sends it.',
           }}
         />
       )}

@@ -39,7 +39,7 @@ function OrderingSwitch({ ordering: { paused, message } }: { ordering: Ordering 
   const resume = useSetOrdering();
   const [pausing, setPausing] = useState(false);
   return (
-    <Card style={{ marginTop: 8 }}>
+    <Card>
       <Row gap={12}>
         <IconCircle name={paused ? 'pause' : 'checkmark'} tone={paused ? 'amber' : 'green'} />
         <Column fill aria-live="polite">

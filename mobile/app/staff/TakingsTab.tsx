@@ -4,7 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { WeekChart } from '@/components/staff/WeekChart';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { FigureRow } from '@/components/ui/Facts';
+import { RuledRow } from '@/components/ui/Facts';
 import { IconCircle } from '@/components/ui/Icon';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/NotLoaded';
@@ -61,13 +61,11 @@ function Figures({ takings, span }: { takings: Takings; span: Span }): ReactNode
           </Column>
         </Row>
         <Hairline />
-        <FigureRow
-          figures={[
-            { label: 'Sales', value: money(total('salesMinor')) },
-            { label: 'Tips', value: money(total('tipsMinor')) },
-            { label: 'Refunds', value: money(total('refundsMinor')) },
-          ]}
-        />
+        <RuledRow>
+          <Subtotal label="Sales" amountMinor={total('salesMinor')} />
+          <Subtotal label="Tips" amountMinor={total('tipsMinor')} />
+          <Subtotal label="Refunds" amountMinor={total('refundsMinor')} />
+        </RuledRow>
       </Card>
       <Card title="Net by night">
         <WeekChart nights={takings.nights} />
@@ -84,6 +82,18 @@ function Figures({ takings, span }: { takings: Takings; span: Span }): ReactNode
           </Row>
         ))}
       </Card>
+    </>
+  );
+}
+
+function Subtotal({ label, amountMinor }: { label: string; amountMinor: number }): ReactNode {
+  const money = useMoney();
+  return (
+    <>
+      <AppText variant="label" centered>
+        {money(amountMinor)}
+      </AppText>
+      <AppText variant="caption">{label}</AppText>
     </>
   );
 }

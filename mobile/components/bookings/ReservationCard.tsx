@@ -62,11 +62,13 @@ export function ReservationSummary({ booking }: { booking: Reservation }): React
           <AppText variant="strong" numberOfLines={2}>
             {booking.venueName}
           </AppText>
-          <AppText variant="detail" numberOfLines={2}>
-            {booking.venueAddress}
-          </AppText>
+          <Row>
+            <AppText variant="detail" fill numberOfLines={2}>
+              {booking.venueAddress}
+            </AppText>
+            <StatusPill status={booking.status} />
+          </Row>
         </Column>
-        <StatusPill status={booking.status} />
       </Row>
       <Hairline />
       <ReservationParticulars booking={booking} />

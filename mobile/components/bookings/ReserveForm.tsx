@@ -11,9 +11,11 @@ import { NotLoaded } from '@/components/ui/NotLoaded';
 import { Footer, ScrollBody } from '@/components/ui/Screen';
 import { Stepper } from '@/components/ui/Stepper';
 import { FormField } from '@/components/ui/TextField';
+import { useToast } from '@/contexts/toasts';
 import { useOpenGuestTab } from '@/hooks/navigation';
 import { useOnline } from '@/hooks/online';
 import { useSaveReservation, useSlots } from '@/hooks/reservations';
+import { buzzForSuccess } from '@/services/haptics';
 import { describeBooking } from '@/utils/wording';
 import { NightPicker } from './NightPicker';
 import { SlotGrid } from './SlotGrid';
@@ -33,6 +35,7 @@ export function ReserveForm({
 }: ReserveFormProps): ReactNode {
   const online = useOnline();
   const openTab = useOpenGuestTab();
+  const showToast = useToast();
   const savedNote = changing?.note ?? '';
   const { control, setValue } = useForm({
     defaultValues: {
@@ -58,10 +61,14 @@ export function ReserveForm({
   const summary = startsAt ? describeBooking({ startsAt, partySize }) : 'Choose a time';
 
   // Only after this render, in which the guard on leaving has been lifted.
-  const showBookings = useEffectEvent(() => openTab('Bookings', { show: 'upcoming' }));
+  const showBookings = useEffectEvent(({ answerBy }: Reservation) => {
+    openTab('Bookings', { show: 'upcoming' });
+    buzzForSuccess();
+    showToast({ title: answerBy ? 'Request sent to the venue' : 'Booking updated', festive: true });
+  });
   useEffect(() => {
-    if (save.isSuccess) showBookings();
-  }, [save.isSuccess]);
+    if (save.data) showBookings(save.data);
+  }, [save.data]);
 
   return (
     <>

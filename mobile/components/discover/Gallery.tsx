@@ -20,6 +20,8 @@ export function Gallery({ venue }: { venue: VenueDetail }): ReactNode {
   const styles = useStyles();
   const width = useColumnWidth();
   const { top } = useSafeAreaInsets();
+  // On a short phone the venue's name must still be on the first screen.
+  const height = Math.min(300, useWindowDimensions().height * 0.38) + top / 2;
   const [index, setIndex] = useState(0);
   const [enlarged, setEnlarged] = useState<number>();
   const keys = [
@@ -32,15 +34,17 @@ export function Gallery({ venue }: { venue: VenueDetail }): ReactNode {
     <View>
       <SwipeRow
         items={keys}
-        style={{ width, height: 300 + top / 2 }}
+        style={{ width, height }}
         onIndexChange={setIndex}
         onPressItem={(_, at) => setEnlarged(at)}
         labelOf={(_, at) => `Open photo ${at + 1} of ${keys.length}`}
         renderItem={(key) => <Picture imageKey={key} width={width} style={styles.fill} />}
       />
-      <AppText variant="tag" color="white" style={styles.counter}>
-        {index + 1} / {keys.length}
-      </AppText>
+      {keys.length > 1 && (
+        <AppText variant="tag" color="white" style={styles.counter}>
+          {index + 1} / {keys.length}
+        </AppText>
+      )}
       {enlarged !== undefined && (
         <FullScreenPhotos
           keys={keys}
@@ -89,25 +93,27 @@ function FullScreenPhotos({
         <View style={[styles.close, { top: insets.top + 12, marginRight: insets.right }]}>
           <IconButton icon="close" ground="scrim" label="Close" onPress={onClose} />
         </View>
-        <Row gap={20} style={[styles.pager, { bottom: insets.bottom + 20 }]}>
-          <IconButton
-            icon="chevron-back"
-            ground="scrim"
-            label="Previous photo"
-            disabled={index === 0}
-            onPress={() => carousel.current?.prev()}
-          />
-          <AppText variant="label" color="white" aria-live="polite">
-            {index + 1} / {keys.length}
-          </AppText>
-          <IconButton
-            icon="chevron-forward"
-            ground="scrim"
-            label="Next photo"
-            disabled={index === keys.length - 1}
-            onPress={() => carousel.current?.next()}
-          />
-        </Row>
+        {keys.length > 1 && (
+          <Row gap={20} style={[styles.pager, { bottom: insets.bottom + 20 }]}>
+            <IconButton
+              icon="chevron-back"
+              ground="scrim"
+              label="Previous photo"
+              disabled={index === 0}
+              onPress={() => carousel.current?.prev()}
+            />
+            <AppText variant="label" color="white" aria-live="polite">
+              {index + 1} / {keys.length}
+            </AppText>
+            <IconButton
+              icon="chevron-forward"
+              ground="scrim"
+              label="Next photo"
+              disabled={index === keys.length - 1}
+              onPress={() => carousel.current?.next()}
+            />
+          </Row>
+        )}
       </GestureHandlerRootView>
     </Modal>
   );

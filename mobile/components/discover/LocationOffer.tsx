@@ -1,5 +1,7 @@
 import { type ReactNode, useState } from 'react';
+import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
+import { Column } from '@/components/ui/Layout';
 import { useWhereabouts } from '@/hooks/position';
 import { OPEN_SETTINGS, WHERE_TO_ALLOW } from '@/services/app-settings';
 
@@ -17,16 +19,22 @@ export function LocationOffer(): ReactNode {
       ? 'We could not find your position. Check that location is switched on.'
       : `Allow location for Bluehour in ${WHERE_TO_ALLOW}.`;
   return (
-    <Banner
-      tone="blue"
-      icon="navigate"
-      title="See what is nearest"
-      body={askedInVain ? advice : 'Without your location, venues are sorted by rating.'}
-      actions={[
-        problem === 'blocked' && OPEN_SETTINGS
-          ? { ...OPEN_SETTINGS, label: 'Enable location in Settings' }
-          : enable,
-      ]}
-    />
+    <Column gap={6}>
+      <Banner
+        tone="blue"
+        icon="navigate"
+        title="See what is nearest"
+        link={
+          problem === 'blocked' && OPEN_SETTINGS
+            ? { ...OPEN_SETTINGS, label: enable.label }
+            : enable
+        }
+      />
+      {askedInVain && (
+        <AppText variant="detail" role="alert">
+          {advice}
+        </AppText>
+      )}
+    </Column>
   );
 }

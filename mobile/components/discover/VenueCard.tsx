@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
-import { Picture } from '@/components/ui/Picture';
+import { Picture, Thumbnail } from '@/components/ui/Picture';
 import { Pill } from '@/components/ui/Pill';
 import { GUTTER, RADIUS, SHADOW } from '@/constants/layout';
 import { useColumnWidth } from '@/hooks/column-width';
@@ -14,12 +14,17 @@ import { useAppNavigation } from '@/hooks/navigation';
 import { useNow } from '@/hooks/now';
 import { describeDistance } from '@/utils/wording';
 
+function OpenPill({ state: { hoursListed, openNow } }: { state: OpenState }): ReactNode {
+  return (
+    hoursListed && <Pill label={openNow ? 'Open' : 'Closed'} tone={openNow ? 'green' : 'grey'} />
+  );
+}
+
 /** Sits in a photo's top right corner. */
 export function OpenBadge({ state }: { state: OpenState }): ReactNode {
-  if (!state.hoursListed) return null;
   return (
     <View style={styles.badge}>
-      <Pill label={state.openNow ? 'Open' : 'Closed'} tone={state.openNow ? 'green' : 'grey'} />
+      <OpenPill state={state} />
     </View>
   );
 }
@@ -34,25 +39,27 @@ export function VenueCard({ venue }: { venue: Venue }): ReactNode {
       style={styles.card}
       onPress={() => navigation.navigate('Venue', { venueId: venue.id })}
     >
-      <Picture
-        imageKey={venue.coverKey}
-        width={width}
-        style={{ height: venue.coverKey ? 190 : 88 }}
-      >
-        <OpenBadge state={venue} />
-      </Picture>
+      {venue.coverKey && (
+        <Picture imageKey={venue.coverKey} width={width} style={styles.cover}>
+          <OpenBadge state={venue} />
+        </Picture>
+      )}
       <Column gap={12} style={styles.body}>
-        <Column gap={4}>
-          <AppText variant="headline" numberOfLines={2}>
-            {venue.name}
-          </AppText>
-          <Row gap={6}>
-            <Icon name="location" size={14} />
-            <AppText variant="detail" numberOfLines={2}>
-              {venue.addressText}
+        <Row gap={12}>
+          {!venue.coverKey && <Thumbnail imageKey={null} size={48} />}
+          <Column fill gap={4}>
+            <AppText variant={venue.coverKey ? 'headline' : 'title'} numberOfLines={2}>
+              {venue.name}
             </AppText>
-          </Row>
-        </Column>
+            <Row gap={6}>
+              <Icon name="location" size={14} />
+              <AppText variant="detail" numberOfLines={2}>
+                {venue.addressText}
+              </AppText>
+            </Row>
+          </Column>
+          {!venue.coverKey && <OpenPill state={venue} />}
+        </Row>
         <Hairline />
         <Row gap={10}>
           {venue.rating === null ? (
@@ -82,6 +89,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.feature,
     boxShadow: SHADOW.feature,
   },
+  cover: { height: 190 },
   body: { padding: 16 },
   badge: { position: 'absolute', top: 12, right: 12 },
 });

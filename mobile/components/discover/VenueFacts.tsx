@@ -6,14 +6,18 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { IconCircle } from '@/components/ui/Icon';
+import { RuledRow } from '@/components/ui/Facts';
+import { IconCircle, type IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { Column, Row } from '@/components/ui/Layout';
+import { Hairline, Row } from '@/components/ui/Layout';
 import { RADIUS, SHADOW } from '@/constants/layout';
+import type { ToneName } from '@/constants/palette';
 import { useToast } from '@/contexts/toasts';
 import { useAppNavigation } from '@/hooks/navigation';
 import { useNow } from '@/hooks/now';
 import { describeDistance } from '@/utils/wording';
+
+const SHORT_NAME_LENGTH = 22;
 
 export function VenueFacts({ venue }: { venue: VenueDetail }): ReactNode {
   const navigation = useAppNavigation();
@@ -31,29 +35,36 @@ export function VenueFacts({ venue }: { venue: VenueDetail }): ReactNode {
 
   return (
     <Card style={styles.card}>
-      <AppText variant="display" heading={1}>
+      <AppText variant={venue.name.length > SHORT_NAME_LENGTH ? 'headline' : 'display'} heading={1}>
         {venue.name}
       </AppText>
       <Row gap={12}>
         <IconCircle name="location" tone="blue" size={36} />
-        <Column fill>
-          <AppText>{venue.addressText}</AppText>
-          {venue.distanceMetres !== null && (
-            <AppText variant="detail">{describeDistance(venue.distanceMetres)} away</AppText>
-          )}
-        </Column>
+        <AppText variant="detail" color="body" fill>
+          {venue.addressText}
+        </AppText>
         <IconButton icon="copy-outline" color="accent" label="Copy address" onPress={copyAddress} />
       </Row>
-      <Row gap={12}>
-        <IconCircle name="time" tone={venue.openNow ? 'green' : 'grey'} size={36} />
-        <AppText fill>{describeOpenState(venue, now)}</AppText>
-      </Row>
-      <Row gap={12} style={styles.lastFact}>
-        <IconCircle name="star" tone="amber" size={36} />
-        <AppText fill>
-          {venue.rating === null ? 'Not rated yet' : `Rated ${venue.rating.toFixed(1)} out of 5`}
-        </AppText>
-      </Row>
+      <Hairline />
+      <RuledRow>
+        <Highlight
+          icon="time"
+          tone={venue.openNow ? 'green' : 'grey'}
+          text={describeOpenState(venue, now)}
+        />
+        {venue.rating === null ? (
+          <Highlight icon="star-outline" tone="grey" text="Not rated yet" />
+        ) : (
+          <Highlight icon="star" tone="amber" text={`${venue.rating.toFixed(1)} out of 5`} />
+        )}
+        {venue.distanceMetres !== null && (
+          <Highlight
+            icon="walk"
+            tone="violet"
+            text={`${describeDistance(venue.distanceMetres)} away`}
+          />
+        )}
+      </RuledRow>
       <Button
         label="See the menu"
         icon="wine-outline"
@@ -65,7 +76,26 @@ export function VenueFacts({ venue }: { venue: VenueDetail }): ReactNode {
   );
 }
 
+function Highlight({
+  icon,
+  tone,
+  text,
+}: {
+  icon: IconName;
+  tone: ToneName;
+  text: string;
+}): ReactNode {
+  return (
+    <>
+      <IconCircle name={icon} tone={tone} size={36} />
+      <AppText variant="label" centered style={styles.highlight}>
+        {text}
+      </AppText>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { padding: 20, borderRadius: RADIUS.hero, boxShadow: SHADOW.feature },
-  lastFact: { marginBottom: 4 },
+  highlight: { marginVertical: 3 },
 });

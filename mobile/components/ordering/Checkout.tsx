@@ -80,8 +80,7 @@ export function Checkout({ visit, leftOut, onPaid }: CheckoutProps): ReactNode {
     <>
       <ScrollBody>
         {leftOutBanner}
-        <OrderingHalt menu={menu} />
-        <StillHereQuestion venueId={venueId} />
+
         <Card title="Your order">
           {visit.lines.map((line, index) => {
             const review = reviews[index];
@@ -95,8 +94,12 @@ export function Checkout({ visit, leftOut, onPaid }: CheckoutProps): ReactNode {
             );
           })}
           <Hairline />
-          <SummaryLine label="Subtotal" value={money(subtotalMinor)} />
-          {tipMinor > 0 && <SummaryLine label="Tip" value={money(tipMinor)} />}
+          {tipMinor > 0 && (
+            <>
+              <SummaryLine label="Subtotal" value={money(subtotalMinor)} />
+              <SummaryLine label="Tip" value={money(tipMinor)} />
+            </>
+          )}
           <SummaryLine total label="Total" value={money(subtotalMinor + tipMinor)} color="accent" />
         </Card>
         {reviews.some((review) => review?.change === null && review.item.ageRestricted) && (
@@ -124,7 +127,13 @@ export function Checkout({ visit, leftOut, onPaid }: CheckoutProps): ReactNode {
         totalMinor={subtotalMinor + tipMinor}
         payment={payment}
         linesChanged={linesChanged}
-        blocked={linesChanged || halted || !atTable || tableInDoubt}
+        obstacle={
+          halted ? (
+            <OrderingHalt menu={menu} />
+          ) : (
+            (!atTable || tableInDoubt) && <StillHereQuestion venueId={venueId} />
+          )
+        }
       />
     </>
   );

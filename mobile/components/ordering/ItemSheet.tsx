@@ -49,8 +49,32 @@ export function ItemSheet({ item, venueId, atTable, onClose }: ItemSheetProps): 
     setAdded(true);
   }
 
+  const addBar = (
+    <Row gap={12}>
+      <Stepper
+        noun={item.name}
+        value={qty}
+        min={1}
+        max={LIMITS.lineQuantity}
+        onStep={(step) => setQty(qty + step)}
+      />
+      <Button
+        fill
+        label={line ? `Add for ${money(line.unitPriceMinor * qty)}` : 'Choose above'}
+        disabled={!line}
+        resting={added}
+        onPress={add}
+      />
+    </Row>
+  );
+
   return (
-    <Sheet title={item.name} done={added} onClose={onClose}>
+    <Sheet
+      title={item.name}
+      done={added}
+      footer={atTable && item.available && addBar}
+      onClose={onClose}
+    >
       {item.imageKey && (
         <Picture
           imageKey={item.imageKey}
@@ -77,24 +101,6 @@ export function ItemSheet({ item, venueId, atTable, onClose }: ItemSheetProps): 
       {item.optionGroups.map((group) => (
         <OptionPicker key={group.name} group={group} choices={choices} onChange={setChoices} />
       ))}
-      {atTable && item.available && (
-        <Row gap={12}>
-          <Stepper
-            noun={item.name}
-            value={qty}
-            min={1}
-            max={LIMITS.lineQuantity}
-            onStep={(step) => setQty(qty + step)}
-          />
-          <Button
-            fill
-            label={line ? `Add for ${money(line.unitPriceMinor * qty)}` : 'Choose above'}
-            disabled={!line}
-            resting={added}
-            onPress={add}
-          />
-        </Row>
-      )}
     </Sheet>
   );
 }

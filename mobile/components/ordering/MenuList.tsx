@@ -12,7 +12,7 @@ import { NotLoaded } from '@/components/ui/NotLoaded';
 import { ScrollBody, Toolbar } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StateMessage } from '@/components/ui/StateMessage';
-import { GUTTER, READING_LANE } from '@/constants/layout';
+import { READING_LANE } from '@/constants/layout';
 import { type MenuRow, searchMenu, toMenuRows } from '@/utils/menu-rows';
 
 interface MenuListProps {
@@ -144,7 +144,7 @@ export function MenuList({ query, header, withCards, renderItem }: MenuListProps
 
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_ACTION_CLEARANCE },
-  header: { ...READING_LANE, paddingTop: GUTTER / 2 },
+  header: { ...READING_LANE, paddingTop: 12 },
   row: { ...READING_LANE, paddingTop: 12 },
   heading: { paddingTop: 6 },
   pair: { alignItems: 'stretch' },

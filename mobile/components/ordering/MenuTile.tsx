@@ -1,7 +1,7 @@
 import type { MenuItem } from '@bluehour/core/api/menus';
 import { LIMITS } from '@bluehour/core/limits';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -10,7 +10,6 @@ import { Picture } from '@/components/ui/Picture';
 import { Pill } from '@/components/ui/Pill';
 import { Stepper } from '@/components/ui/Stepper';
 import { Touchable } from '@/components/ui/Touchable';
-import { TOUCH_TARGET } from '@/constants/layout';
 import { useMoney } from '@/contexts/currency';
 import { useCartEdits, useCountInCart } from '@/hooks/cart';
 import { themedStyles } from '@/hooks/theme';
@@ -39,12 +38,6 @@ export function MenuTile({ item, layout, venueId, atTable, onOpen }: MenuTilePro
   }
 
   function renderControl(): ReactNode {
-    if (!item.available)
-      return (
-        <Column centered style={styles.soldOut}>
-          <Pill tone="grey" label="Sold out" />
-        </Column>
-      );
     if (count === 0)
       return (
         <Button
@@ -75,11 +68,14 @@ export function MenuTile({ item, layout, venueId, atTable, onOpen }: MenuTilePro
     >
       <Touchable onPress={() => onOpen(item)} style={styles.face}>
         {asCard && (
-          <Picture
-            imageKey={item.imageKey}
-            width={180}
-            style={[styles.photo, !item.available && styles.washedOut]}
-          />
+          <View>
+            <Picture
+              imageKey={item.imageKey}
+              width={180}
+              style={[styles.photo, !item.available && styles.washedOut]}
+            />
+            {!item.available && <SoldOut style={StyleSheet.absoluteFill} />}
+          </View>
         )}
         <Column gap={2} style={styles.text}>
           <AppText variant="strong" color={item.available ? 'heading' : 'muted'} numberOfLines={3}>
@@ -93,16 +89,25 @@ export function MenuTile({ item, layout, venueId, atTable, onOpen }: MenuTilePro
           <AppText
             variant="label"
             color={item.available ? 'heading' : 'muted'}
-            style={styles.price}
+            style={[styles.price, item.available && styles.aboveControl]}
           >
             {money(item.priceMinor)}
           </AppText>
         </Column>
       </Touchable>
-      {(atTable || !item.available) && (
+      {!item.available && !asCard && <SoldOut style={styles.rowControl} />}
+      {atTable && item.available && (
         <View style={asCard ? styles.cardControl : styles.rowControl}>{renderControl()}</View>
       )}
     </Card>
+  );
+}
+
+function SoldOut({ style }: Pick<ViewProps, 'style'>): ReactNode {
+  return (
+    <Column centered style={style}>
+      <Pill tone="grey" label="Sold out" />
+    </Column>
   );
 }
 
@@ -114,8 +119,9 @@ const useStyles = themedStyles((colors) => ({
   photo: { aspectRatio: 5 / 4 },
   washedOut: { opacity: 0.35 },
   text: { flexGrow: 1, padding: 12 },
-  price: { marginTop: 'auto', paddingTop: 4 },
-  soldOut: { minHeight: TOUCH_TARGET },
+  price: { paddingTop: 4 },
+  aboveControl: { marginTop: 'auto' },
+
   cardControl: { paddingHorizontal: 10, paddingBottom: 10 },
   rowControl: { minWidth: 124, paddingRight: 12 },
 }));

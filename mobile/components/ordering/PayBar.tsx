@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -16,26 +16,28 @@ interface PayBarProps {
   totalMinor: number;
   payment: Payment;
   linesChanged: boolean;
-  /** Something above the bar needs the guest's attention first. */
-  blocked: boolean;
+  /** What stops any payment here. It stays beside Pay, where it cannot scroll out of sight. */
+  obstacle: ReactElement | false;
 }
 
-export function PayBar({ totalMinor, payment, linesChanged, blocked }: PayBarProps): ReactNode {
+export function PayBar({ totalMinor, payment, linesChanged, obstacle }: PayBarProps): ReactNode {
   const money = useMoney();
   const online = useOnline();
   const wallet = useBalance(LIVE_POLL_MS).data;
   const [toppingUp, setToppingUp] = useState(false);
   const shortMinor = wallet ? totalMinor - wallet.balanceMinor : 0;
   const short = shortMinor > 0;
+  const blocked = obstacle !== false || linesChanged;
   const outlook = short ? `${money(shortMinor)} short` : `${money(-shortMinor)} left after paying`;
 
   return (
     <Footer>
-      {linesChanged || payment.menuChanged ? (
-        <Banner tone="amber" title="Menu changed, review cart" />
-      ) : (
-        payment.problem && <Banner tone="red" title={payment.problem} />
-      )}
+      {obstacle ||
+        (linesChanged || payment.menuChanged ? (
+          <Banner tone="amber" title="Menu changed, review cart" />
+        ) : (
+          payment.problem && <Banner tone="red" title={payment.problem} />
+        ))}
       <Row gap={10}>
         <Icon name="wallet" color="accent" />
         <Column fill aria-live="polite">

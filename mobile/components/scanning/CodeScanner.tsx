@@ -107,7 +107,7 @@ export function CodeScanner(props: CodeScannerProps): ReactNode {
           tone="blue"
           icon="camera"
           title="Scanning is quicker"
-          body={`Bluehour may not use the camera. You can allow it in ${WHERE_TO_ALLOW}.`}
+          body={`The camera is off for Bluehour. You can allow it in ${WHERE_TO_ALLOW}.`}
           actions={[camera.access === 'blocked' ? OPEN_SETTINGS : askAgain]}
         />
       )}

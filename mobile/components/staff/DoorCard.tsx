@@ -67,9 +67,11 @@ export function DoorCard({ booking, position, isTonight, onTurnAway }: DoorCardP
         size={44}
       />
       <Column fill>
-        <AppText variant="title">{guestName}</AppText>
+        <AppText variant="title" numberOfLines={2}>
+          {guestName}
+        </AppText>
         {expected && (
-          <AppText variant="detail" color="accent">
+          <AppText variant="label" color="accent">
             Tap when they arrive
           </AppText>
         )}

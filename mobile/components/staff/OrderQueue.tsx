@@ -1,5 +1,5 @@
 import type { Order } from '@bluehour/core/api/orders';
-import { OPEN_ORDER_STATUSES, type OrderStatus } from '@bluehour/core/order-status';
+import { OPEN_ORDER_STATUSES } from '@bluehour/core/order-status';
 import { type ReactNode, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
@@ -15,8 +15,17 @@ import { CancelOrderSheet } from './CancelOrderSheet';
 import { QueueCard } from './QueueCard';
 
 const COLUMNS_FROM_WIDTH = 740;
+const ROOMY_COLUMNS_FROM_WIDTH = 960;
 
-type Lane = OrderStatus | 'all';
+type Lane = (typeof OPEN_ORDER_STATUSES)[number] | 'all';
+
+const RINGS = 'A new order rings, and appears here at once.';
+const EMPTY_LANES: Record<Lane, { title: string; hint: string }> = {
+  all: { title: 'No open orders', hint: RINGS },
+  placed: { title: 'Nothing to accept', hint: RINGS },
+  accepted: { title: 'Nothing to start', hint: 'Orders wait here once you accept them.' },
+  preparing: { title: 'Nothing to serve', hint: 'Orders wait here while they are being made.' },
+};
 
 export function OrderQueue({
   orders,
@@ -25,7 +34,8 @@ export function OrderQueue({
   orders: Order[];
   onOpen(orderId: string): void;
 }): ReactNode {
-  const inColumns = useWindowDimensions().width >= COLUMNS_FROM_WIDTH;
+  const { width } = useWindowDimensions();
+  const inColumns = width >= COLUMNS_FROM_WIDTH;
   const { rows, hold } = useSteadyQueue(orders);
   const [filter, setFilter] = useState<Lane>('all');
   const [cancelling, setCancelling] = useState<Order>();
@@ -46,18 +56,13 @@ export function OrderQueue({
             order={row.order}
             gone={row.gone}
             position={position}
+            narrow={inColumns && width < ROOMY_COLUMNS_FROM_WIDTH}
             onTouch={hold}
             onOpen={onOpen}
             onCancel={setCancelling}
           />
         ))}
-        {laneRows.length === 0 && (
-          <StateMessage
-            icon="wine-outline"
-            title={lane === 'all' ? 'No open orders' : `Nothing ${lane}`}
-            hint="New orders ring, and appear by themselves."
-          />
-        )}
+        {laneRows.length === 0 && <StateMessage icon="wine-outline" {...EMPTY_LANES[lane]} />}
       </ScrollView>
     );
   }

@@ -23,6 +23,8 @@ interface QueueCardProps {
   order: Order;
   gone: boolean;
   position: number;
+  /** Cancel shrinks to an icon, so that the next step stays the largest target. */
+  narrow: boolean;
   onTouch(): void;
   onOpen(orderId: string): void;
   onCancel(order: Order): void;
@@ -43,6 +45,7 @@ export function QueueCard({
   order,
   gone,
   position,
+  narrow,
   onTouch,
   onOpen,
   onCancel,
@@ -116,14 +119,25 @@ export function QueueCard({
               label="Receipt and refunds"
               onPress={() => onOpen(order.id)}
             />
-            <Button
-              label="Cancel"
-              variant="softDanger"
-              compact
-              disabled={!online}
-              resting={resting}
-              onPress={() => onCancel(order)}
-            />
+            {narrow ? (
+              <IconButton
+                icon="close"
+                ground="quiet"
+                color="danger"
+                label="Cancel"
+                disabled={!online || resting}
+                onPress={() => onCancel(order)}
+              />
+            ) : (
+              <Button
+                label="Cancel"
+                variant="softDanger"
+                compact
+                disabled={!online}
+                resting={resting}
+                onPress={() => onCancel(order)}
+              />
+            )}
             <Button
               label={STEP_LABELS[next] ?? next}
               variant={next === 'served' ? 'money' : 'primary'}

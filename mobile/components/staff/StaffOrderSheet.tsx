@@ -5,7 +5,7 @@ import { Receipt } from '@/components/ordering/Receipt';
 import { Timeline } from '@/components/ordering/Timeline';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Hairline, Row } from '@/components/ui/Layout';
+import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/NotLoaded';
 import { Pill, StatusPill } from '@/components/ui/Pill';
 import { Sheet } from '@/components/ui/Sheet';
@@ -51,13 +51,13 @@ export function StaffOrderSheet({
   );
   return (
     <Sheet title={`Order ${order.reference}`} onClose={onClose}>
-      <Row>
-        <Pill tag tone="blue" label={order.tableLabel} />
-        <AppText variant="strong" fill>
-          {order.guestName ?? 'Former guest'}
-        </AppText>
-        <StatusPill status={order.status} />
-      </Row>
+      <Column gap={8}>
+        <AppText variant="strong">{order.guestName ?? 'Former guest'}</AppText>
+        <Row>
+          <Pill tag tone="blue" label={order.tableLabel} />
+          <StatusPill status={order.status} />
+        </Row>
+      </Column>
       <Receipt
         order={order}
         renderLineAction={order.guestName && isRefundable(order, now) ? renderRefund : undefined}

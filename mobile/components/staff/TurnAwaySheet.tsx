@@ -22,7 +22,7 @@ export function TurnAwaySheet({
   return (
     <ReasonSheet
       title={title}
-      explanation={`${booking.guestName}: ${describeBooking(booking.change ?? booking)}`}
+      explanation={`${booking.guestName}\n${describeBooking(booking.change ?? booking)}`}
       presets={PRESETS}
       optional={declining}
       confirmLabel={title}

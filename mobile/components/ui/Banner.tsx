@@ -24,6 +24,8 @@ interface BannerProps {
   body?: string | null;
   icon?: IconName;
   actions?: (Action | undefined)[];
+  /** An action beside the text, where a row of buttons would cost too much height. */
+  link?: Action;
 }
 
 export function Banner({
@@ -32,6 +34,7 @@ export function Banner({
   body,
   icon = TONE_ICONS[tone],
   actions = [],
+  link,
 }: BannerProps): ReactNode {
   const { fill, line } = usePalette().tones[tone];
   const buttons = actions.filter((action) => action !== undefined);
@@ -43,7 +46,7 @@ export function Banner({
       aria-live="polite"
       style={[styles.banner, { backgroundColor: fill, borderColor: line }]}
     >
-      <Row gap={10} top>
+      <Row gap={10} top={!link}>
         <Icon name={icon} color={tone} />
         <Column fill gap={2}>
           <AppText variant="label" color={tone}>
@@ -55,6 +58,11 @@ export function Banner({
             </AppText>
           ) : null}
         </Column>
+        {link && (
+          <Column style={styles.link}>
+            <Button {...link} variant="link" compact />
+          </Column>
+        )}
       </Row>
       {buttons.length > 0 && (
         <Row>
@@ -74,4 +82,6 @@ export function FailureBanner({ error }: { error: Error | null | undefined }): R
 
 const styles = StyleSheet.create({
   banner: { alignSelf: 'stretch', padding: 12, borderRadius: RADIUS.medium, borderWidth: 1 },
+  // Its touch target reaches into the banner's padding.
+  link: { maxWidth: '55%', margin: -10 },
 });

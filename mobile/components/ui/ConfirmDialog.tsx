@@ -1,7 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use, useEffect } from 'react';
 import { Modal, ScrollView } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { RADIUS } from '@/constants/layout';
+import { SheetContext } from '@/contexts/sheet';
 import { themedStyles } from '@/hooks/theme';
 import { AppText } from './AppText';
 import { FailureBanner } from './Banner';
@@ -27,6 +28,12 @@ export function ConfirmDialog({
   progress,
 }: ConfirmDialogProps): ReactNode {
   const styles = useStyles();
+  const coverSheet = use(SheetContext);
+  useEffect(() => {
+    coverSheet?.(true);
+    return () => coverSheet?.(false);
+  }, [coverSheet]);
+
   return (
     <Modal
       transparent

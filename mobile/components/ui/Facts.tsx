@@ -1,4 +1,4 @@
-import { Fragment, type ReactNode } from 'react';
+import { Children, Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorName } from '@/constants/palette';
 import { usePalette } from '@/hooks/theme';
@@ -49,21 +49,18 @@ export function SummaryLine({
   );
 }
 
-/** Figures side by side, split by thin rules. */
-export function FigureRow({ figures }: { figures: Fact[] }): ReactNode {
+/** Equal columns, split by thin rules. */
+export function RuledRow({ children }: { children: ReactNode }): ReactNode {
   const backgroundColor = usePalette().line;
   return (
-    <Row gap={4}>
-      {figures.map(({ label, value }, index) => (
-        <Fragment key={label}>
-          {index > 0 && <View style={{ width: 1, height: 30, backgroundColor }} />}
+    <Row gap={4} top>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={index}>
+          {index > 0 && (
+            <View style={{ width: 1, height: 30, alignSelf: 'center', backgroundColor }} />
+          )}
           <Column fill centered gap={2}>
-            <AppText variant="strong" centered>
-              {value}
-            </AppText>
-            <AppText variant="caption" centered>
-              {label}
-            </AppText>
+            {child}
           </Column>
         </Fragment>
       ))}

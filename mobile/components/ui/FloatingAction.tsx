@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
+import { SlideIn } from './SlideIn';
 import { Touchable } from './Touchable';
 
 /** The room that content must leave under itself. */
@@ -31,41 +32,48 @@ export function FloatingAction({
   const bottom = GUTTER + useSafeAreaInsets().bottom;
   const ink = disabled ? 'body' : 'white';
   return (
-    <Touchable
-      onPress={onPress}
-      disabled={disabled}
-      style={[styles.button, disabled && styles.disabled, { bottom }]}
-    >
+    <SlideIn style={[styles.place, { paddingBottom: bottom }]}>
       <LinearGradient
-        colors={disabled ? [colors.line, colors.line] : [colors.primary, colors.primaryDeep]}
-        start={[0, 0]}
-        end={[1, 0]}
-        style={styles.face}
+        colors={[`${colors.page}00`, colors.page]}
+        locations={[0, 0.6]}
+        style={styles.fade}
+      />
+      <Touchable
+        onPress={onPress}
+        disabled={disabled}
+        style={[styles.button, disabled && styles.disabled]}
       >
-        <Column centered style={styles.circle}>
-          <Icon name={icon} size={22} color={ink} />
-        </Column>
-        <Column fill>
-          <AppText variant="title" color={ink}>
-            {label}
-          </AppText>
-          {detail && (
-            <AppText variant="detail" color={ink}>
-              {detail}
+        <LinearGradient
+          colors={disabled ? [colors.line, colors.line] : [colors.primary, colors.primaryDeep]}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={styles.face}
+        >
+          <Column centered style={styles.circle}>
+            <Icon name={icon} size={22} color={ink} />
+          </Column>
+          <Column fill>
+            <AppText variant="title" color={ink}>
+              {label}
             </AppText>
-          )}
-        </Column>
-        {!disabled && <Icon name="arrow-forward" size={22} color={ink} />}
-      </LinearGradient>
-    </Touchable>
+            {detail && (
+              <AppText variant="detail" color={ink}>
+                {detail}
+              </AppText>
+            )}
+          </Column>
+          {!disabled && <Icon name="arrow-forward" size={22} color={ink} />}
+        </LinearGradient>
+      </Touchable>
+    </SlideIn>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  place: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: GUTTER },
+  // Keeps scraps of the content from showing around the button.
+  fade: { position: 'absolute', inset: 0 },
   button: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
     borderRadius: RADIUS.feature,
     boxShadow: SHADOW.mainAction,
   },

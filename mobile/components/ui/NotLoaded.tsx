@@ -6,10 +6,12 @@ import { StateMessage } from './StateMessage';
 
 export interface NotLoadedProps extends SkeletonProps {
   query: { error: Error | null; refetch(): unknown };
+  /** Shown while it loads, in place of the outline of cards. */
+  children?: ReactNode;
 }
 
 /** Stands in for a query's data until there is some, so that a failed load never looks like an empty list. */
-export function NotLoaded({ query, ...skeleton }: NotLoadedProps): ReactNode {
+export function NotLoaded({ query, children, ...skeleton }: NotLoadedProps): ReactNode {
   const online = useOnline();
   if (!online) {
     return (
@@ -20,7 +22,7 @@ export function NotLoaded({ query, ...skeleton }: NotLoadedProps): ReactNode {
       />
     );
   }
-  if (!query.error) return <Skeleton {...skeleton} />;
+  if (!query.error) return children ?? <Skeleton {...skeleton} />;
   if (failedWith(query.error, 'not_found')) {
     return (
       <StateMessage

@@ -8,6 +8,7 @@ import { Button } from './Button';
 import { Column } from './Layout';
 import { NotLoaded } from './NotLoaded';
 import type { SkeletonProps } from './Skeleton';
+import { SlideIn } from './SlideIn';
 import { StateMessage, type StateMessageProps } from './StateMessage';
 
 interface PagedListProps<Item> {
@@ -23,6 +24,8 @@ interface PagedListProps<Item> {
 
 // By default the list would hold its place and so hide a new first row.
 const SHOW_NEW_ROWS = { disabled: true };
+const FIRST_SCREENFUL = 8;
+const STAGGER_MS = 45;
 
 /** A server list with all its states: loading, failed, offline, empty, and more to come. */
 export function PagedList<Item extends { id: string }>({
@@ -61,7 +64,9 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
-        <View style={[styles.lane, { paddingBottom: gap }]}>{renderItem(item, index)}</View>
+        <ListRow index={index} gap={gap}>
+          {renderItem(item, index)}
+        </ListRow>
       )}
       ListHeaderComponent={
         <Column
@@ -96,6 +101,27 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
       keyboardShouldPersistTaps="handled"
     />
+  );
+}
+
+function ListRow({
+  index,
+  gap,
+  children,
+}: {
+  index: number;
+  gap: number;
+  children: ReactNode;
+}): ReactNode {
+  // Rows are recycled, and only those of the first screenful make an entrance.
+  const [firstIndex] = useState(index);
+  const style = [styles.lane, { paddingBottom: gap }];
+  return firstIndex < FIRST_SCREENFUL ? (
+    <SlideIn delayMs={firstIndex * STAGGER_MS} style={style}>
+      {children}
+    </SlideIn>
+  ) : (
+    <View style={style}>{children}</View>
   );
 }
 

@@ -6,10 +6,10 @@ import {
   Platform,
   ScrollView,
   TextInput,
-  type View,
+  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, READING_LANE } from '@/constants/layout';
+import { GUTTER, HEADER_HEIGHT, READING_LANE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -47,7 +47,7 @@ export function Screen({
         style={[
           styles.header,
           pushed && styles.pushedHeader,
-          { paddingTop: top + 8, minHeight: top + 64 },
+          { paddingTop: top + 8, minHeight: top + HEADER_HEIGHT },
         ]}
       >
         {pushed && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
@@ -71,10 +71,13 @@ export function Screen({
 
 /** Controls that stay put under the header. */
 export function Toolbar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
   return (
-    <Column gap={10} style={useStyles().toolbar}>
-      {children}
-    </Column>
+    <View style={styles.toolbar}>
+      <Column gap={10} style={READING_LANE}>
+        {children}
+      </Column>
+    </View>
   );
 }
 
@@ -125,7 +128,7 @@ const useStyles = themedStyles((colors) => {
     screen: { flex: 1, backgroundColor: colors.page },
     header: { ...bar, paddingBottom: 8, borderBottomWidth: 1 },
     pushedHeader: { paddingLeft: 6 },
-    toolbar: { ...bar, paddingVertical: 10, borderBottomWidth: 1 },
+    toolbar: { ...bar, paddingHorizontal: 0, paddingVertical: 10, borderBottomWidth: 1 },
     footer: { ...bar, paddingTop: 12, borderTopWidth: 1 },
     body: { ...READING_LANE, flexGrow: 1, gap: 16, paddingVertical: GUTTER },
   };

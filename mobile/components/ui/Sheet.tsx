@@ -2,21 +2,21 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { createContext, type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, PHONE_WIDTH, RADIUS } from '@/constants/layout';
+import { SheetContext } from '@/contexts/sheet';
 import { themedStyles } from '@/hooks/theme';
 import { AppText } from './AppText';
 import { DiscardDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
-import { Column, Hairline, Row } from './Layout';
+import { Column, Row } from './Layout';
+import { Footer } from './Screen';
 import { SheetLayer } from './SheetLayer';
 
 const LEAVE_MS = 250;
-
-export const InsideSheet = createContext(false);
 
 interface SheetProps {
   title: string;
@@ -26,6 +26,8 @@ interface SheetProps {
   done?: boolean;
   /** It holds typed text, so closing asks first. */
   unsaved?: boolean;
+  /** Its main action, kept in sight however long the content is. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -38,13 +40,15 @@ function Handle(): ReactNode {
   return <View style={useStyles().handle} />;
 }
 
-export function Sheet({ title, onClose, done, unsaved, children }: SheetProps): ReactNode {
+export function Sheet({ title, onClose, done, unsaved, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const safeWidth = useWindowDimensions().width - insets.left - insets.right;
   const sideMargin = Math.max(0, (safeWidth - PHONE_WIDTH) / 2);
   const sheet = useRef<BottomSheet>(null);
   const [stage, setStage] = useState<'open' | 'asking' | 'dismissed'>('open');
+  const [covered, setCovered] = useState(false);
+  const [footerHeight, setFooterHeight] = useState(0);
   const openness = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: openness.get() + 1 }));
 
@@ -62,7 +66,7 @@ export function Sheet({ title, onClose, done, unsaved, children }: SheetProps): 
   const requestClose = (): void => setStage(unsaved && !done ? 'asking' : 'dismissed');
 
   return (
-    <SheetLayer label={title} onRequestClose={requestClose}>
+    <SheetLayer label={title} covered={covered || stage === 'asking'} onRequestClose={requestClose}>
       <Animated.View
         style={[styles.scrim, fade]}
         onStartShouldSetResponder={() => true}
@@ -83,18 +87,33 @@ export function Sheet({ title, onClose, done, unsaved, children }: SheetProps): 
         accessibilityLabel={null}
         style={{ marginHorizontal: sideMargin }}
       >
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Row style={styles.header}>
-            <AppText variant="title" heading={2} fill>
-              {title}
-            </AppText>
-            <IconButton icon="close" label="Close" onPress={requestClose} />
-          </Row>
-          <Hairline />
-          <Column gap={16} style={{ padding: GUTTER, paddingBottom: GUTTER + insets.bottom }}>
-            <InsideSheet value>{children}</InsideSheet>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled" stickyHeaderIndices={[0]}>
+          <View style={styles.header}>
+            <Row>
+              <AppText variant="title" heading={2} fill style={styles.title}>
+                {title}
+              </AppText>
+              <IconButton icon="close" label="Close" onPress={requestClose} />
+            </Row>
+          </View>
+          <Column
+            gap={16}
+            style={{
+              padding: GUTTER,
+              paddingBottom: GUTTER + (footer ? footerHeight : insets.bottom),
+            }}
+          >
+            <SheetContext value={setCovered}>{children}</SheetContext>
           </Column>
         </BottomSheetScrollView>
+        {footer && (
+          <View
+            style={styles.footer}
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          >
+            <Footer>{footer}</Footer>
+          </View>
+        )}
       </BottomSheet>
       {stage === 'asking' && (
         <DiscardDialog onKeep={() => setStage('open')} onDiscard={() => setStage('dismissed')} />
@@ -118,5 +137,14 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: 2,
     backgroundColor: colors.strongLine,
   },
-  header: { paddingLeft: GUTTER, paddingRight: 6, paddingVertical: 4 },
+  header: {
+    paddingLeft: GUTTER,
+    paddingRight: 6,
+    paddingVertical: 4,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  title: { paddingVertical: 8 },
+  footer: { position: 'absolute', left: 0, right: 0, bottom: 0 },
 }));

@@ -5,6 +5,8 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 export interface SheetLayerProps {
   label: string;
+  /** A dialog lies over it. Only a browser has to be told. */
+  covered: boolean;
   onRequestClose(): void;
   children: ReactNode;
 }

@@ -18,11 +18,11 @@ export function StateMessage({ icon, title, hint, action }: StateMessageProps): 
   return (
     <Column centered gap={16} style={styles.message}>
       <Icon name={icon} size={64} color="faint" />
-      <Column gap={6}>
+      <Column centered gap={6}>
         <AppText variant="title" centered>
           {title}
         </AppText>
-        <AppText variant="detail" centered>
+        <AppText variant="detail" centered style={styles.hint}>
           {hint}
         </AppText>
       </Column>
@@ -31,4 +31,7 @@ export function StateMessage({ icon, title, hint, action }: StateMessageProps): 
   );
 }
 
-const styles = StyleSheet.create({ message: { paddingHorizontal: 24, paddingVertical: 40 } });
+const styles = StyleSheet.create({
+  message: { paddingHorizontal: 24, paddingVertical: 28 },
+  hint: { maxWidth: 260 },
+});

@@ -1,4 +1,12 @@
-import { type ReactNode, type Ref, useRef } from 'react';
+import {
+  type KeyboardEvent,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import {
   Carousel,
@@ -23,6 +31,13 @@ interface SwipeRowProps<Item> {
 // With a mouse, the end of a drag also counts as a click on whatever is under it.
 const DRAG_ECHO_MS = 120;
 
+// The carousel hides all but its current item, so those who cannot swipe need these to move on.
+const ARROW_KEYS: Record<string, 'prev' | 'next'> = { ArrowLeft: 'prev', ArrowRight: 'next' };
+const SPOKEN_MOVES = [
+  { name: 'next', label: 'Next' },
+  { name: 'prev', label: 'Previous' },
+];
+
 /** Only a sideways drag is the carousel's, so the page still scrolls under a thumb. */
 function claimSidewaysOnly(gesture: CarouselPanGesture): void {
   gesture.activeOffsetX([-10, 10]);
@@ -41,9 +56,26 @@ export function SwipeRow<Item>({
   ref,
 }: SwipeRowProps<Item>): ReactNode {
   const movedAt = useRef(0);
+  const carousel = useRef<CarouselRef>(null);
+  const [current, setCurrent] = useState(startIndex ?? 0);
+  const currentItem = useRef<View>(null);
+  const steeredByKey = useRef(false);
+  useImperativeHandle(ref, () => carousel.current!);
+
+  function steer({ key }: KeyboardEvent): void {
+    const move = ARROW_KEYS[key];
+    steeredByKey.current = move !== undefined;
+    if (move) carousel.current?.[move]();
+  }
+
+  useEffect(() => {
+    if (steeredByKey.current) currentItem.current?.focus();
+    steeredByKey.current = false;
+  }, [current]);
+
   return (
     <Carousel
-      ref={ref}
+      ref={carousel}
       data={items}
       loop={false}
       itemSize={itemWidth}
@@ -53,11 +85,21 @@ export function SwipeRow<Item>({
       style={style}
       onConfigurePanGesture={claimSidewaysOnly}
       onProgressChange={() => (movedAt.current = Date.now())}
-      onSnapToItem={onIndexChange}
+      onSnapToItem={(index) => {
+        setCurrent(index);
+        onIndexChange?.(index);
+      }}
       renderItem={({ item, index }) =>
         onPressItem ? (
           <Touchable
             aria-label={labelOf(item, index)}
+            ref={index === current ? currentItem : undefined}
+            tabIndex={index === current ? 0 : -1}
+            onKeyDown={steer}
+            accessibilityActions={SPOKEN_MOVES}
+            onAccessibilityAction={({ nativeEvent }) =>
+              carousel.current?.[nativeEvent.actionName as 'prev' | 'next']()
+            }
             onPress={() => Date.now() - movedAt.current > DRAG_ECHO_MS && onPressItem(item, index)}
             style={{ flex: 1 }}
           >

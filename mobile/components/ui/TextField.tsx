@@ -3,11 +3,11 @@ import { type FieldValues, useController, type UseControllerProps } from 'react-
 import { TextInput, type TextInputProps } from 'react-native';
 import { RADIUS } from '@/constants/layout';
 import { TEXT_STYLES } from '@/constants/typography';
+import { SheetContext } from '@/contexts/sheet';
 import { useSpokenOnIos } from '@/hooks/announce';
 import { themedStyles, usePalette } from '@/hooks/theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Layout';
-import { InsideSheet } from './Sheet';
 import { SheetTextInput } from './SheetTextInput';
 
 export interface TextFieldProps extends TextInputProps {
@@ -21,7 +21,7 @@ export function TextField({ label, error, code, onBlur, ...input }: TextFieldPro
   const styles = useStyles();
   const colors = usePalette();
   const [focused, setFocused] = useState(false);
-  const Input = use(InsideSheet) ? SheetTextInput : TextInput;
+  const Input = use(SheetContext) ? SheetTextInput : TextInput;
   useSpokenOnIos(error);
   return (
     <Column gap={6} style={styles.field}>

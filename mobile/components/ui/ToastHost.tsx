@@ -1,22 +1,29 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { PHONE_WIDTH, RADIUS, SHADOW } from '@/constants/layout';
+import { PHONE_WIDTH, RADIUS, SHADOW, TOUCH_TARGET } from '@/constants/layout';
 import { type Toast, ToastContext } from '@/contexts/toasts';
 import { useSpokenOnIos } from '@/hooks/announce';
 import { themedStyles } from '@/hooks/theme';
 import { AppText } from './AppText';
 import { TONE_ICONS } from './Banner';
-import { IconCircle } from './Icon';
 import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
+import { Column } from './Layout';
+import { Medallion } from './Medallion';
+import { SlideIn } from './SlideIn';
 import { Touchable } from './Touchable';
 
 const GLANCE_MS = 3_000;
 const READ_MS = 6_000;
 
-/** Shows one passing message at a time, over the top of the screen. */
-export function ToastHost({ children }: { children: ReactNode }): ReactNode {
+interface ToastHostProps {
+  /** The screen has a Back button in its corner, which must stay within reach. */
+  besideBack: boolean;
+  children: ReactNode;
+}
+
+/** Shows one passing message at a time, over the screen's title. */
+export function ToastHost({ besideBack, children }: ToastHostProps): ReactNode {
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
@@ -29,19 +36,29 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  function show(shown: Toast): () => void {
+    setToast(shown);
+    return () => setToast((current) => (current === shown ? null : current));
+  }
+
   function open(): void {
     toast?.onPress?.();
     setToast(null);
   }
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={show}>
       {children}
       <View role="status" aria-live="polite" style={[styles.place, { top: top + 6 }]}>
         {toast && (
-          <Row gap={0} style={styles.toast}>
+          <SlideIn
+            key={toast.title}
+            from="above"
+            style={[styles.toast, besideBack && styles.besideBack]}
+          >
             <Touchable onPress={open} style={styles.message}>
-              <IconCircle
+              <Medallion
+                festive={toast.festive}
                 name={toast.onPress ? 'notifications' : TONE_ICONS[tone]}
                 tone={tone}
                 size={36}
@@ -56,7 +73,7 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
               </Column>
             </Touchable>
             <IconButton icon="close" color="muted" label="Dismiss" onPress={() => setToast(null)} />
-          </Row>
+          </SlideIn>
         )}
       </View>
     </ToastContext>
@@ -72,7 +89,10 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: 8,
     pointerEvents: 'box-none',
   },
+  besideBack: { marginLeft: TOUCH_TARGET + 2 },
   toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
     paddingRight: 4,
     borderRadius: RADIUS.large,
     borderWidth: 1,

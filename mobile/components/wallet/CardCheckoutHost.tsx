@@ -20,7 +20,7 @@ export function CardCheckoutHost({ children }: { children: ReactNode }): ReactNo
     refreshWallet();
     showToast(
       status === 'succeeded'
-        ? { title: `${money(amountMinor)} added to your wallet` }
+        ? { title: `${money(amountMinor)} added to your wallet`, festive: true }
         : {
             tone: 'red',
             title: 'The top-up failed',

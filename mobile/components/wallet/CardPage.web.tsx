@@ -10,7 +10,7 @@ export function useCardPage(): CardPageControl {
     const url = await address;
     if (!url) return popup?.close();
     if (!popup) {
-      return showToast({
+      return void showToast({
         tone: 'amber',
         title: 'Your browser blocked the card page',
         body: 'Tap here to open it.',
