@@ -10,8 +10,10 @@ import { pointCameraAt } from './camera';
 import { API_URL, APP_FOLDER, DEV_SERVICES_URL } from './export-app';
 
 export { expect };
+export const SMALL_PHONE = { width: 320, height: 568 };
 export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1180, height: 820 };
+export const UPRIGHT_TABLET = { width: 768, height: 1024 };
 
 const OUR_HOSTS = /^(|127\.0\.0\.1|(\w+\.)?localhost)$/;
 // The browser's own lines about a refused or cut request, which many tests cause on purpose.
