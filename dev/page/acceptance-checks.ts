@@ -21,12 +21,12 @@ const CHECKS: Check[] = [
   {
     title: 'Top up',
     steps:
-      'With that empty wallet, tap [Top up], choose 20.00 and pick the card marked [Succeeds].',
+      'With that empty wallet, tap [Top up], then [Top up €20.00 by card], and pick the card marked [Succeeds].',
     outcome: 'The balance is 20.00, with one succeeded top-up.',
   },
   {
     title: 'Declined card',
-    steps: 'With another new account, tap [Top up] and pick the card marked [Declined].',
+    steps: 'With another new account, top up the same way, but pick the card marked [Declined].',
     outcome: 'The balance stays at 0.00, with a failed entry.',
   },
   {
@@ -46,13 +46,13 @@ const CHECKS: Check[] = [
   },
   {
     title: 'Scan',
-    steps: `In [Scan], show the camera the QR code above, or tap [Type the code] and enter ${DEMO_TABLE.qrCode}. Then try a made-up code.`,
+    steps: `In [Scan], show the camera the QR code above, or enter ${DEMO_TABLE.qrCode} as the table code (with the camera on, tap [Type the code] first) and tap [Continue]. Go back and try a made-up code.`,
     outcome: `The menu opens at ${DEMO_TABLE.label}. The other gives “Code not recognised”.`,
   },
   {
     title: 'Low balance',
     steps: `As ${testLogin('guest10').name}, open table ${DEMO_TABLE.qrCode}, add the 12.00 Negroni and tap [View cart].`,
-    outcome: 'Pay is disabled, and a Top up link is shown.',
+    outcome: 'Pay is disabled, and Top up is offered beside the balance.',
   },
   {
     title: 'Pay',
@@ -66,7 +66,7 @@ const CHECKS: Check[] = [
   },
   {
     title: 'Staff cancel',
-    steps: `Order another Negroni. As ${staff}, tap [Accept], then [Cancel], and give a reason.`,
+    steps: `Order another Negroni with [Same again] and [Pay]. As ${staff}, tap [Accept], then [Cancel], pick a reason and tap [Cancel and refund].`,
     outcome: 'The guest’s balance rises by 12.00, with a refund entry.',
   },
   {
