@@ -1,5 +1,5 @@
 /** Every venue and menu picture is stored at these widths, in pixels. */
-export const IMAGE_WIDTHS = [160, 400, 800, 1200, 2000] as const;
+export const IMAGE_WIDTHS = [160, 400, 600, 800, 1200, 2000] as const;
 
 /** The smallest stored width that covers `pixels`. */
 export function storedWidthFor(pixels: number): number {

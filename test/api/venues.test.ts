@@ -71,6 +71,35 @@ test('search ignores case and accents, matches first letters, and forgives a typ
     expect(await namesAt(`/venues?q=${encodeURIComponent(q)}`), q).toEqual([]);
 });
 
+describe('a search that finds nothing', () => {
+  test('is respelt, and keeps the order of the list', async () => {
+    await stack.venue({ name: 'Far Lounge', lat: 49, rating: 5 });
+    await stack.venue({ name: 'Near Lounge', lat: 48.21, rating: 3 });
+    expect(await namesAt(`/venues?q=lounje&${HERE}`)).toEqual(['Near Lounge', 'Far Lounge']);
+    expect(await namesAt('/venues?q=lounje')).toEqual(['Far Lounge', 'Near Lounge']);
+  });
+
+  test('loses its unknown words, and then its commonest', async () => {
+    for (const name of ['Heron Tavern', 'Fox Lounge', 'Owl Lounge']) await stack.venue({ name });
+    expect(await namesAt('/venues?q=lounge+herron+xyzzy')).toEqual(['Heron Tavern']);
+  });
+
+  test('is never respelt to a name that has gone', async () => {
+    await stack.venue({ name: 'Marigolds' });
+    await stack.sql(
+      `insert into venues (name, lat, lng, time_zone) select 'Marigold ' || n, 0, 0, 'UTC' from generate_series(1, 3) n;
+       update venues set name = 'Primrose' where name = 'Marigold 1';
+       update venues set active = false where name = 'Marigold 2';
+       delete from venues where name = 'Marigold 3'`,
+    );
+    expect(await stack.sql('select word from venue_words where uses > 0 order by 1')).toEqual([
+      { word: 'marigolds' },
+      { word: 'primrose' },
+    ]);
+    expect(await namesAt('/venues?q=primroze')).toEqual(['Primrose']);
+  });
+});
+
 test.each(['', HERE, 'q=twin', `q=twin&${HERE}`, 'q=lounje'])(
   'paging with ties shows each venue once: ?%s',
   async (query) => {

@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
-import { type Column, type SQL, sql } from 'drizzle-orm';
+import type { Column, SQL } from 'drizzle-orm';
 import type { Executor } from './database';
-import { type Placeholders, type Preparable, prepared } from './prepared';
+import { isAnyOf, type Placeholders, type Preparable, prepared } from './prepared';
 
 /**
  * A look-up by key, where those that arrive in one turn of the event loop share one statement.
@@ -13,11 +13,7 @@ export function gathered<Row>(
   keyOf: (row: Row) => string,
 ): (db: Executor, key: string) => Promise<Row | undefined> {
   const selectRows = prepared(name, (db, { keys }: Placeholders<{ keys: readonly string[] }>) =>
-    build(
-      db,
-      // The subquery hides the number of keys, for which PostgreSQL would plan afresh every time.
-      (key) => sql`${key} = any(array(select unnest(${keys}::${sql.raw(key.getSQLType())}[])))`,
-    ),
+    build(db, (key) => isAnyOf(key, keys)),
   );
 
   function createLoader(db: Executor): DataLoader<string, Row | undefined> {

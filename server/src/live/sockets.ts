@@ -34,6 +34,9 @@ export function attachSockets(http: HttpServer, { log, findCaller }: SocketOptio
     connectTimeout: 10_000,
   });
 
+  // Each socket would otherwise keep the HTTP request that opened it, for as long as it is open.
+  io.engine.on('connection', (connection: { request: unknown }) => (connection.request = null));
+
   async function callerOf({ handshake }: Socket): Promise<Caller | undefined> {
     const token: unknown = handshake.auth.token;
     return typeof token === 'string' ? findCaller(token) : undefined;

@@ -4,7 +4,7 @@ import { MINUTE_MS } from '@bluehour/core/wall-time';
 import { and, eq, gt, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { jsonRows } from '../db/json-rows';
-import { type Placeholders, prepared } from '../db/prepared';
+import { isAnyOf, type Placeholders, prepared } from '../db/prepared';
 import {
   menuCategories,
   menuItems,
@@ -61,7 +61,7 @@ const selectTable = prepared(
             ageRestricted: menuItems.ageRestricted,
             optionGroups: menuItems.optionGroups,
           },
-          sql`${menuItems} where ${menuItems.id} = any(${itemIds}) and ${menuItems.available} and not ${menuItems.retired}
+          sql`${menuItems} where ${isAnyOf(menuItems.id, itemIds)} and ${menuItems.available} and not ${menuItems.retired}
             and (select ${menuCategories.venueId} from ${menuCategories} where ${menuCategories.id} = ${menuItems.categoryId}) = ${venues.id}`,
         ),
       })

@@ -49,6 +49,7 @@ export function instantOfWallTime(date: string, minutes: number, timeZone: strin
   const wallMs = Date.parse(date) + minutes * MINUTE_MS;
   const byOldOffset = wallMs - offsetMsAt(timeZone, wallMs - DAY_MS);
   const byNewOffset = wallMs - offsetMsAt(timeZone, wallMs + DAY_MS);
+  if (byOldOffset === byNewOffset) return byOldOffset;
   const showsWallTime = (instantMs: number): boolean =>
     instantMs + offsetMsAt(timeZone, instantMs) === wallMs;
   return [byOldOffset, byNewOffset].find(showsWallTime) ?? byOldOffset;
