@@ -57,7 +57,6 @@ function addShortcuts(deployment, cleanUps) {
 /** `production` is an empty deployment of the built bundle, on which a test starts real processes. */
 export const it = test.extend({
   build: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's needs from this pattern.
     async ({}, provide) => {
       const build = await buildServer();
       await provide(build);

@@ -2,7 +2,7 @@ import { id, type Page } from '@bluehour/core/api/fields';
 import type { Received } from '@bluehour/core/api/routes';
 import type { Venue } from '@bluehour/core/api/venues';
 import { LIMITS } from '@bluehour/core/limits';
-import { and, type SQL, sql } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../context';
 import type { Executor } from '../db/database';
