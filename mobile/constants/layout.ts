@@ -17,7 +17,7 @@ export const SHADOW = {
 
 export const GUTTER = 16;
 export const TOUCH_TARGET = 44;
-export const HEADER_HEIGHT = 64;
+export const TITLE_BAR_HEIGHT = 64;
 
 /** In a wider window the guest app is a centred column, and staff screens take a tablet's width. */
 export const PHONE_WIDTH = 480;

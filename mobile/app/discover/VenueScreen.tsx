@@ -11,7 +11,7 @@ import { FLOATING_ACTION_CLEARANCE, FloatingAction } from '@/components/ui/Float
 import { Column } from '@/components/ui/Layout';
 import { NotLoaded } from '@/components/ui/NotLoaded';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
-import { GUTTER, HEADER_HEIGHT } from '@/constants/layout';
+import { GUTTER, TITLE_BAR_HEIGHT } from '@/constants/layout';
 import { useOnline } from '@/hooks/online';
 import { useWhereabouts } from '@/hooks/position';
 import { useVenue } from '@/hooks/venues';
@@ -22,7 +22,7 @@ export function VenueScreen({ route, navigation }: RootScreenProps<'Venue'>): Re
   const online = useOnline();
   const [cardsTop, setCardsTop] = useState(Infinity);
   const [overPhoto, setOverPhoto] = useState(true);
-  const headerHeight = useSafeAreaInsets().top + HEADER_HEIGHT;
+  const headerHeight = useSafeAreaInsets().top + TITLE_BAR_HEIGHT;
   const venue = query.data;
 
   if (!venue) {

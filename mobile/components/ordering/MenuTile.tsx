@@ -121,7 +121,6 @@ const useStyles = themedStyles((colors) => ({
   text: { flexGrow: 1, padding: 12 },
   price: { paddingTop: 4 },
   aboveControl: { marginTop: 'auto' },
-
   cardControl: { paddingHorizontal: 10, paddingBottom: 10 },
   rowControl: { minWidth: 124, paddingRight: 12 },
 }));

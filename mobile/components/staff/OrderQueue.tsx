@@ -19,12 +19,12 @@ const ROOMY_COLUMNS_FROM_WIDTH = 960;
 
 type Lane = (typeof OPEN_ORDER_STATUSES)[number] | 'all';
 
-const RINGS = 'A new order rings, and appears here at once.';
+const RINGS = 'A bell rings for each new order.';
 const EMPTY_LANES: Record<Lane, { title: string; hint: string }> = {
   all: { title: 'No open orders', hint: RINGS },
   placed: { title: 'Nothing to accept', hint: RINGS },
-  accepted: { title: 'Nothing to start', hint: 'Orders wait here once you accept them.' },
-  preparing: { title: 'Nothing to serve', hint: 'Orders wait here while they are being made.' },
+  accepted: { title: 'Nothing to start', hint: 'Accepted orders wait here.' },
+  preparing: { title: 'Nothing to serve', hint: 'Orders being made wait here.' },
 };
 
 export function OrderQueue({

@@ -1,4 +1,4 @@
-import type { Order, OrderLine } from '@bluehour/core/api/orders';
+import type { Order } from '@bluehour/core/api/orders';
 import { ORDER_FLOW, type OrderStatus } from '@bluehour/core/order-status';
 import type { ReactNode } from 'react';
 import { AppText } from '@/components/ui/AppText';
@@ -17,7 +17,8 @@ import { useOnline } from '@/hooks/online';
 import { useAdvanceOrder } from '@/hooks/staff-orders';
 import { useHasSettled } from '@/hooks/steady-queue';
 import { themedStyles, usePalette } from '@/hooks/theme';
-import { describeDuration, describeOptions } from '@/utils/wording';
+import { describeDuration } from '@/utils/wording';
+import { LineToMake } from './LineToMake';
 
 interface QueueCardProps {
   order: Order;
@@ -58,6 +59,7 @@ export function QueueCard({
   const waitedMs = useNow() - Date.parse(order.createdAt);
   const resting = !useHasSettled(`${position} ${order.status}`);
   const next = gone ? null : ORDER_FLOW[order.status].next;
+  const cancel = { label: 'Cancel', disabled: !online, resting, onPress: () => onCancel(order) };
 
   function takeStep(status: OrderStatus): void {
     onTouch();
@@ -120,23 +122,9 @@ export function QueueCard({
               onPress={() => onOpen(order.id)}
             />
             {narrow ? (
-              <IconButton
-                icon="close"
-                ground="quiet"
-                color="danger"
-                label="Cancel"
-                disabled={!online || resting}
-                onPress={() => onCancel(order)}
-              />
+              <IconButton {...cancel} icon="close" ground="quiet" color="danger" />
             ) : (
-              <Button
-                label="Cancel"
-                variant="softDanger"
-                compact
-                disabled={!online}
-                resting={resting}
-                onPress={() => onCancel(order)}
-              />
+              <Button {...cancel} variant="softDanger" compact />
             )}
             <Button
               label={STEP_LABELS[next] ?? next}
@@ -159,38 +147,8 @@ export function QueueCard({
   );
 }
 
-/** The quantity is what is left to make, after refunds. */
-function LineToMake({ line }: { line: OrderLine }): ReactNode {
-  const styles = useStyles();
-  const left = line.qty - line.refundedQty;
-  return (
-    <Row top>
-      <AppText variant="title" color={left ? 'accent' : 'muted'} style={styles.qty}>
-        {left}×
-      </AppText>
-      <Column fill>
-        <AppText
-          variant="title"
-          color={left ? 'heading' : 'muted'}
-          style={left === 0 && styles.struck}
-        >
-          {line.nameSnapshot}
-        </AppText>
-        {line.options.length > 0 && <AppText>{describeOptions(line.options)}</AppText>}
-        {line.refundedQty > 0 && (
-          <AppText variant="detail">
-            {line.refundedQty} of {line.qty} refunded
-          </AppText>
-        )}
-      </Column>
-    </Row>
-  );
-}
-
 const useStyles = themedStyles((colors) => ({
   card: { padding: 12, borderRadius: RADIUS.medium, borderLeftWidth: 5 },
-  qty: { minWidth: 28, flexShrink: 0 },
-  struck: { textDecorationLine: 'line-through' },
   note: {
     paddingHorizontal: 10,
     paddingVertical: 8,

@@ -9,7 +9,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GUTTER, HEADER_HEIGHT, READING_LANE } from '@/constants/layout';
+import { GUTTER, TITLE_BAR_HEIGHT, READING_LANE } from '@/constants/layout';
 import { themedStyles } from '@/hooks/theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -47,7 +47,7 @@ export function Screen({
         style={[
           styles.header,
           pushed && styles.pushedHeader,
-          { paddingTop: top + 8, minHeight: top + HEADER_HEIGHT },
+          { paddingTop: top + 8, minHeight: top + TITLE_BAR_HEIGHT },
         ]}
       >
         {pushed && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}

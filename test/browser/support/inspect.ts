@@ -61,7 +61,7 @@ async function findAxeViolations(page) {
  * Holds what is on screen to axe in both themes, and to the layout checks at each size.
  * With PHOTO_DIR set, it also saves a picture of each theme at each size.
  */
-export async function inspect(page, name, sizes = [SMALL_PHONE, PHONE]) {
+async function inspect(page, name, sizes = [SMALL_PHONE, PHONE]) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     for (const size of sizes) {

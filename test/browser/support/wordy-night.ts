@@ -4,7 +4,7 @@ import { plainImage } from '../../support/images';
 import { everyDay, lineOf } from '../../support/venues';
 import { friday } from './scenes';
 
-export const LONG_VENUE = 'The Grand Metropolitan Kaffeehausgesellschaft & Rooftop Lounge';
+const LONG_VENUE = 'The Grand Metropolitan Kaffeehausgesellschaft & Rooftop Lounge';
 export const LONG_ITEM = 'Passion fruit spritz with Wachau apricot and courtyard mint';
 const LONG_NAME = 'A Guest Whose Name Goes On For Fifty Letters Or So';
 const LONG_NOTE =
