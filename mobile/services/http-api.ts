@@ -1,13 +1,18 @@
 import type { ErrorReply } from '@bluehour/core/api/errors';
 import type { Reply, Route } from '@bluehour/core/api/routes';
 import axios from 'axios';
-import { READ_TIMEOUT_MS, RETRY_PAUSE_MS, WRITE_TIMEOUT_MS } from '@/constants/timings';
-import { ApiFailure, type ApiRequest, type BluehourApi, leavesOutcomeUnknown } from './api';
+import { READ_TIMEOUT_MS, WRITE_TIMEOUT_MS } from '@/constants/timings';
+import { ApiFailure, type ApiRequest, type BluehourApi } from './api';
 import { openLiveSocket } from './live-socket';
+import { retryOnce } from './retry-once';
 import { noteServerTime } from './server-clock';
 
-// The server takes a second use of this code for a theft, and ends the session.
-const NEVER_RETRIED: Route = 'POST /auth/oidc/exchange';
+// These use up a code, so after a lost reply a retry would report a success as a wrong code.
+const NEVER_RETRIED: Route[] = [
+  'POST /auth/oidc/exchange',
+  'POST /auth/email/verify',
+  'POST /me/email/verify',
+];
 
 function toFailure(error: unknown): ApiFailure {
   const reply = axios.isAxiosError<Partial<ErrorReply> | undefined>(error)
@@ -56,12 +61,10 @@ export function createHttpApi(apiUrl: string): BluehourApi {
   }
 
   return {
-    call: (route, request, token) =>
-      send(route, request, token).catch(async (error: unknown) => {
-        if (!leavesOutcomeUnknown(error) || route === NEVER_RETRIED) throw error;
-        await new Promise((resolve) => setTimeout(resolve, RETRY_PAUSE_MS));
-        return send(route, request, token);
-      }),
+    call(route, request, token) {
+      const attempt = () => send(route, request, token);
+      return NEVER_RETRIED.includes(route) ? attempt() : retryOnce(attempt, WRITE_TIMEOUT_MS);
+    },
     listen: (token, onChange) => openLiveSocket(apiUrl, token, onChange),
     imageUrl: (key, width) => `${apiUrl}/media/${encodeURIComponent(key)}?w=${width}`,
   };
