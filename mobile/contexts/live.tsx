@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import type { LiveConnection } from '@/services/api';
 import { createRequiredContext } from './required-context';
@@ -11,7 +10,7 @@ type WatchMenu = (venueId: string) => () => void;
 const [WatchMenuContext, useWatchMenu] = createRequiredContext<WatchMenu>('live connection');
 export { useWatchMenu };
 
-/** Refetches what the server says has changed. Every query's key starts with its topic. */
+/** Refetches what the server says has changed. */
 export function LiveProvider({
   staffVenueId,
   children,
@@ -20,20 +19,17 @@ export function LiveProvider({
   children: ReactNode;
 }): ReactNode {
   const { api } = useServices();
-  const { token } = useSession();
-  const queryClient = useQueryClient();
+  const { token, refresh } = useSession();
   const connection = useRef<LiveConnection>(null);
   const watched = useRef<string[]>([]);
 
   // The server reads the staff flag as a socket connects, so a new flag needs a new socket.
   useEffect(() => {
-    const opened = api.listen(token, (topics) => {
-      for (const topic of topics) void queryClient.invalidateQueries({ queryKey: [topic] });
-    });
+    const opened = api.listen(token, refresh);
     opened.watchMenu(watched.current.at(-1) ?? null);
     connection.current = opened;
     return () => opened.close();
-  }, [api, token, queryClient, staffVenueId]);
+  }, [api, token, refresh, staffVenueId]);
 
   const [watchMenu] = useState<WatchMenu>(() => (venueId: string) => {
     watched.current.push(venueId);

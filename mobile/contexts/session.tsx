@@ -1,9 +1,11 @@
 import type { Profile } from '@bluehour/core/api/accounts';
 import type { Reply, Route } from '@bluehour/core/api/routes';
+import type { LiveTopic } from '@bluehour/core/live-change';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { type ApiRequest, type BluehourApi, failedWith } from '@/services/api';
 import { type DeviceAccount, forgetAccount } from '@/services/device-account';
+import { createTopicRefresher } from '@/services/refresh-topics';
 import type { VisitStore } from '@/services/visit-store';
 import { createRequiredContext } from './required-context';
 import { useServices } from './services';
@@ -16,6 +18,7 @@ export interface Session {
   token: string;
   visits: VisitStore;
   call<R extends Route>(route: R, request?: ApiRequest<R>): Promise<Reply<R>>;
+  refresh(topics: LiveTopic[]): void;
   end(why: 'signed_out' | 'deleted'): Promise<void>;
 }
 
@@ -37,9 +40,12 @@ function createSession(api: BluehourApi, account: DeviceAccount, onEnded: () => 
     token: account.token,
     visits: account.visits,
     end,
+    refresh: createTopicRefresher(account.cache.queryClient),
     call: (route, request) =>
       api.call(route, request, account.token).catch((error: unknown) => {
-        if (failedWith(error, 'not_signed_in')) void end('signed_out');
+        // A deletion whose reply was lost finds its session gone when it is retried.
+        if (failedWith(error, 'not_signed_in'))
+          void end(route === 'DELETE /me' ? 'deleted' : 'signed_out');
         if (failedWith(error, 'not_staff'))
           void account.cache.queryClient.invalidateQueries({ queryKey: PROFILE_KEY });
         throw error;

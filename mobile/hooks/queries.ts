@@ -6,8 +6,8 @@ import {
   type QueryKey,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
-  useQueryClient,
 } from '@tanstack/react-query';
+import { useSession } from '@/contexts/session';
 import { KEPT_OFFLINE } from '@/services/account-cache';
 
 /** A list's pages joined into one, with whatever else its first page carries. */
@@ -50,8 +50,6 @@ export function usePagedQuery<Reply extends Page<unknown>>(
 
 /** Refetches these topics. A mutation calls it whatever its outcome, since a refusal is news too. */
 export function useRefresh(...topics: LiveTopic[]): () => void {
-  const queryClient = useQueryClient();
-  return () => {
-    for (const topic of topics) void queryClient.invalidateQueries({ queryKey: [topic] });
-  };
+  const { refresh } = useSession();
+  return () => refresh(topics);
 }
