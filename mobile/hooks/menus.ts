@@ -1,18 +1,16 @@
-import type { Menu, MenuItem, Ordering, Seat } from '@bluehour/core/api/menus';
-import type { Sent } from '@bluehour/core/api/routes';
+import type { Menu, Seat } from '@bluehour/core/api/menus';
 import { useIsFocused } from '@react-navigation/native';
 import {
   useMutation,
   type UseMutationResult,
   useQuery,
-  useQueryClient,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { SLOW_POLL_MS } from '@/constants/timings';
 import { useWatchMenu } from '@/contexts/live';
 import { useSession } from '@/contexts/session';
-import { KEPT_OFFLINE } from '@/services/account-cache';
+import { KEPT_WHILE_RECENT } from '@/services/account-cache';
 import { serverNow } from '@/services/server-clock';
 
 export function useMenu(venueId: string): UseQueryResult<Menu> {
@@ -24,7 +22,7 @@ export function useMenu(venueId: string): UseQueryResult<Menu> {
     queryFn: () => call('GET /menu/:venueId', { params: { venueId } }),
     refetchInterval: SLOW_POLL_MS,
     subscribed: useIsFocused(),
-    meta: KEPT_OFFLINE,
+    meta: KEPT_WHILE_RECENT,
   });
 }
 
@@ -35,35 +33,4 @@ export function useTakeSeat(): UseMutationResult<Seat, Error, string> {
     mutationFn: (code) => call('POST /tables/resolve', { body: { code } }),
     onSuccess: (seat, code) => visits.sitAt(seat, code, serverNow()),
   });
-}
-
-/** It stays pending until the menu shows the change, so that a switch never flicks back. */
-function useMenuMutation<Result, Input>(
-  mutationFn: (input: Input) => Promise<Result>,
-): UseMutationResult<Result, Error, Input> {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn,
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['menu'] }),
-  });
-}
-
-export function useSetAvailability(): UseMutationResult<
-  MenuItem,
-  Error,
-  { id: string; available: boolean }
-> {
-  const { call } = useSession();
-  return useMenuMutation(({ id, available }) =>
-    call('PUT /staff/menu-items/:id/availability', { params: { id }, body: { available } }),
-  );
-}
-
-export function useSetOrdering(): UseMutationResult<
-  Ordering,
-  Error,
-  Sent<'PUT /staff/ordering', 'body'>
-> {
-  const { call } = useSession();
-  return useMenuMutation((body) => call('PUT /staff/ordering', { body }));
 }

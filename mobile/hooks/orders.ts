@@ -12,7 +12,7 @@ import {
 } from '@tanstack/react-query';
 import { LIVE_POLL_MS, SLOW_POLL_MS } from '@/constants/timings';
 import { useSession } from '@/contexts/session';
-import { KEPT_OFFLINE } from '@/services/account-cache';
+import { KEPT_OFFLINE, KEPT_WHILE_RECENT } from '@/services/account-cache';
 import { type PagedQuery, usePagedQuery, useRefresh } from './queries';
 
 export const orderKey = (id: string): string[] => ['orders', 'one', id];
@@ -45,7 +45,7 @@ export function useOrder(id: string): UseQueryResult<Order> {
     refetchInterval: ({ state }) =>
       !state.data || isOrderOpen(state.data.status) ? LIVE_POLL_MS : SLOW_POLL_MS,
     subscribed: useIsFocused(),
-    meta: KEPT_OFFLINE,
+    meta: KEPT_WHILE_RECENT,
   });
 }
 

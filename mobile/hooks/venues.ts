@@ -5,7 +5,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useSession } from '@/contexts/session';
-import { KEPT_OFFLINE } from '@/services/account-cache';
+import { KEPT_OFFLINE, KEPT_WHILE_RECENT } from '@/services/account-cache';
 import type { Position } from './position';
 import { type PagedQuery, usePagedQuery } from './queries';
 
@@ -62,6 +62,6 @@ export function useVenue(id: string, position: Position | undefined): UseQueryRe
   return useQuery({
     queryKey: ['venues', 'one', id],
     queryFn: () => call('GET /venues/:id', { params: { id }, query: position }),
-    meta: KEPT_OFFLINE,
+    meta: KEPT_WHILE_RECENT,
   });
 }

@@ -10,9 +10,10 @@ import { IconCircle } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useMoney } from '@/contexts/currency';
-import { useMenu, useSetAvailability, useSetOrdering } from '@/hooks/menus';
+import { useMenu } from '@/hooks/menus';
 import { useOnline } from '@/hooks/online';
 import { useOwnProfile } from '@/hooks/profile';
+import { useSetAvailability, useSetOrdering } from '@/hooks/staff-menu';
 
 const PAUSE_PRESETS = [
   'Back in 10 minutes',
