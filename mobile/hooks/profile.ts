@@ -7,9 +7,11 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
+import { useServices } from '@/contexts/services';
 import { PROFILE_KEY, useSession } from '@/contexts/session';
 import { KEPT_OFFLINE } from '@/services/account-cache';
 import { type PhotoSource, pickAvatar } from '@/services/avatar-photo';
+import { signOutOnServer } from '@/services/pending-sign-out';
 import type { EmailCodeCalls } from './sign-in';
 
 export function useOwnProfile(): Profile {
@@ -18,6 +20,7 @@ export function useOwnProfile(): Profile {
     queryKey: PROFILE_KEY,
     queryFn: () => call('GET /me'),
     staleTime: MINUTE_MS,
+    refetchOnReconnect: 'always',
     meta: KEPT_OFFLINE,
   });
   return data ?? profileAtSignIn;
@@ -57,10 +60,10 @@ export function useEmailChange(onChanged: () => void): EmailCodeCalls {
 }
 
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { call, end } = useSession();
-  // Being offline must not trap anyone in an account. The unused session expires on the server.
+  const { api } = useServices();
+  const { token, end } = useSession();
   return useMutation({
-    mutationFn: () => call('POST /auth/sign-out').catch(() => {}),
+    mutationFn: () => signOutOnServer(api, token),
     onSuccess: () => end('signed_out'),
   });
 }

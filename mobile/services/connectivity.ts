@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { LIVE_POLL_MS } from '@/constants/timings';
 import { type BluehourApi, failedWith } from './api';
+import { finishPendingSignOut } from './pending-sign-out';
 
 // "Offline" means no connection, or a server that does not answer. React Query's online manager
 // holds that one fact: queries pause on it, and screens read it.
@@ -24,7 +25,7 @@ export function watchConnectivity(api: BluehourApi): () => void {
   let knocking = false;
 
   async function knock(): Promise<void> {
-    if (knocking || onlineManager.isOnline() || !focusManager.isFocused()) return;
+    if (knocking || onlineManager.isOnline()) return;
     knocking = true;
     await api.call('GET /health').then(
       () => onlineManager.setOnline(true),
@@ -44,8 +45,11 @@ export function watchConnectivity(api: BluehourApi): () => void {
     void knock();
   });
   const timer = setInterval(knock, LIVE_POLL_MS);
+  const stopWaiting = onlineManager.subscribe((online) => online && finishPendingSignOut(api));
+  void finishPendingSignOut(api);
 
   return () => {
+    stopWaiting();
     stopNetInfo();
     appState.remove();
     clearInterval(timer);

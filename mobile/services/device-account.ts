@@ -32,10 +32,12 @@ export async function rememberAccount({ token, profile }: SignedIn): Promise<Dev
 
 /** The cart outlives a sign-out, for its own account alone: it may hold the key of a payment in doubt. */
 export async function forgetAccount(
-  { cache, profile }: DeviceAccount,
+  { cache, profile, token }: DeviceAccount,
   why: 'signed_out' | 'deleted',
 ): Promise<void> {
-  await Promise.all([secretStore.erase(SESSION_KEY), cache.erase()]);
+  await cache.erase();
+  // Another browser tab may have signed in since.
+  if ((await secretStore.read(SESSION_KEY))?.includes(token)) await secretStore.erase(SESSION_KEY);
   if (why === 'deleted') {
     await AsyncStorage.multiRemove(
       (await AsyncStorage.getAllKeys()).filter((key) => key.endsWith(profile.id)),

@@ -108,6 +108,19 @@ test('nothing of one account shows to the next, even offline', async ({ stack, o
   await expect(button(page, /^Back to the menu/)).toHaveCount(0);
 });
 
+test('signing out offline ends the session once the server is back', async ({ stack, openApp }) => {
+  const guest = await stack.guest();
+  const page = await openApp(guest);
+  await waitUntilCached(page, 'balanceMinor');
+  await page.context().setOffline(true);
+  await signOut(page);
+  expect((await guest.get('/me')).status).toBe(200);
+
+  await page.context().setOffline(false);
+  await expect.poll(() => storedOnDevice(page)).toBe('{}');
+  expect((await guest.get('/me')).status).toBe(401);
+});
+
 test('a failed load is never shown as an empty list', async ({ stack, openApp }) => {
   const { guest } = await atTheBar(stack);
   const failure = {
