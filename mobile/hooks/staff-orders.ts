@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { LIVE_POLL_MS, SLOW_POLL_MS } from '@/constants/timings';
 import { type Session, useSession } from '@/contexts/session';
+import { failedWith } from '@/services/api';
 import { sendOnce } from '@/services/send-once';
 import { type PagedQuery, usePagedQuery, useRefresh } from './queries';
 
@@ -71,10 +72,13 @@ function useQueueMutation<Input>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: (changed) =>
+    onSuccess(changed) {
+      // A poll that left before the change would put the old status back.
+      void queryClient.cancelQueries({ queryKey: QUEUE_KEY });
       queryClient.setQueryData<Order[]>(QUEUE_KEY, (queue) =>
         queue?.map((order) => (order.id === changed.id ? changed : order)),
-      ),
+      );
+    },
     onSettled: useRefresh('orders'),
   });
 }
@@ -102,9 +106,15 @@ export function useRefundLine(
   return useQueueMutation((refund) => {
     const body = { ...refund, orderLineId: line.id };
     return sendOnce(profileAtSignIn.id, 'refund', {
-      intent: [body, line.refundedQty],
+      intent: [line.id, line.refundedQty],
       send: (idempotencyKey) =>
-        call('POST /staff/orders/:id/refunds', { params: { id }, body, idempotencyKey }),
+        call('POST /staff/orders/:id/refunds', { params: { id }, body, idempotencyKey }).catch(
+          (error: unknown) => {
+            // An earlier try, with another reason or quantity, went through after all.
+            if (!failedWith(error, 'key_reused')) throw error;
+            return call('GET /staff/orders/:id', { params: { id } });
+          },
+        ),
     });
   });
 }

@@ -114,6 +114,32 @@ test('part of a served line is refunded, and the takings follow', async ({ stack
   await expect(group(page, 'Best sellers')).toContainText('Cola€4.001 sold');
 });
 
+test('a refund whose reply is lost is not made twice under another reason', async ({
+  stack,
+  openApp,
+}) => {
+  const { venue, guest, staff, order } = await atTheBar(stack);
+  const { id } = await order([lineOf(venue.items.cola, 3)]);
+  const page = await openApp(staff);
+  await page.route('**/refunds', async (route, request) => {
+    await staff.post(`/staff/orders/${id}/refunds`, request.postDataJSON(), {
+      key: request.headers()['idempotency-key'],
+    });
+    await route.abort();
+  });
+  await button(page, 'Receipt and refunds').click();
+  await button(page, 'Refund Cola').click();
+  await radio(page, 'Spilled').click();
+  await button(page, 'Refund €4.00').click();
+  await expect(dialog(page, 'Refund Cola')).toContainText('cannot be reached');
+
+  await page.unrouteAll();
+  await radio(page, 'Sold out').click();
+  await button(page, 'Refund €4.00').click();
+  await expect(dialog(page, /^Order /)).toContainText('1 refunded: Spilled');
+  expect(await guest.balance()).toBe(2200);
+});
+
 test('staff switch to the guest tabs and back, until their flag is revoked', async ({
   stack,
   openApp,
