@@ -68,6 +68,13 @@ test('a confirmed booking stands while its change waits for staff', async ({ sta
     ),
   ).toBeVisible();
 
+  // Adding a note must not withdraw the change that is waiting.
+  await button(page, /Change requested/).click();
+  await button(page, 'Change').click();
+  await field(page, 'Note (optional)').fill('Running late');
+  await button(page, 'Save change').click();
+  await expect(button(page, /Running late/)).toBeVisible();
+
   const staffPage = await openBookings(openApp, staff);
   await expect(text(staffPage, 'Asks for Fri 15 Jan, 21:00 · 3 guests')).toBeVisible();
   await button(staffPage, 'Confirm').click();

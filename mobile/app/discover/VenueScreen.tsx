@@ -15,6 +15,7 @@ import { GUTTER, TITLE_BAR_HEIGHT } from '@/constants/layout';
 import { useOnline } from '@/hooks/online';
 import { useWhereabouts } from '@/hooks/position';
 import { useVenue } from '@/hooks/venues';
+import { failedWith } from '@/services/api';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function VenueScreen({ route, navigation }: RootScreenProps<'Venue'>): ReactNode {
@@ -23,7 +24,7 @@ export function VenueScreen({ route, navigation }: RootScreenProps<'Venue'>): Re
   const [cardsTop, setCardsTop] = useState(Infinity);
   const [overPhoto, setOverPhoto] = useState(true);
   const headerHeight = useSafeAreaInsets().top + TITLE_BAR_HEIGHT;
-  const venue = query.data;
+  const venue = failedWith(query.error, 'not_found') ? undefined : query.data;
 
   if (!venue) {
     return (

@@ -59,7 +59,11 @@ export function ReservationSheet({ id, listed, onClose }: ReservationSheetProps)
               fill
               disabled={!online}
               onPress={leaveFor(() =>
-                navigation.navigate('Reserve', { venueId, venueName, changing: booking }),
+                navigation.navigate('Reserve', {
+                  venueId,
+                  venueName,
+                  changing: { ...booking, ...booking.change },
+                }),
               )}
             />
             <Button

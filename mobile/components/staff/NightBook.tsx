@@ -41,7 +41,7 @@ export function NightBook({
             <AppText variant="strong">
               {night && night !== tonight ? wallDay(night) : 'Tonight'}
             </AppText>
-            {book.data && (
+            {book.data && !book.isPlaceholderData && (
               <AppText variant="caption">
                 {countOf(items.length, 'booking')} · {countOf(guests, 'guest')}
               </AppText>
