@@ -46,7 +46,9 @@ export function GuestTabs({ navigation }: RootScreenProps<'Guest'>): ReactNode {
 
   // If the app was killed in the middle of a payment, finding out what became of it comes first.
   useEffect(() => {
-    const unsettled = Object.values(visits.read()).find((visit) => visit.paymentInDoubt);
+    const unsettled = Object.values(visits.read()).find(
+      (visit) => visit.payment?.outcome === 'unknown',
+    );
     if (unsettled) navigation.navigate('Checkout', { venueId: unsettled.venue.id });
   }, [visits, navigation]);
 

@@ -18,8 +18,10 @@ import { CardCheckoutHost } from '@/components/wallet/CardCheckoutHost';
 import { CurrencyContext } from '@/contexts/currency';
 import { LiveProvider } from '@/contexts/live';
 import { useDeployment } from '@/hooks/deployment';
-import { useNoticeBanners, usePushRegistration } from '@/hooks/notice-delivery';
+import { useNoticeBanners } from '@/hooks/notice-delivery';
+import { useUnsettledPayments } from '@/hooks/payment';
 import { useOwnProfile } from '@/hooks/profile';
+import { usePushRegistration } from '@/hooks/push-registration';
 import { usePalette, useThemeName } from '@/hooks/theme';
 import type { RootStackParams } from '@/types/navigation';
 import { RootNavigator } from './RootNavigator';
@@ -80,7 +82,7 @@ export function SignedInApp(): ReactNode {
                 <RootNavigator staffVenueId={staffVenueId} />
               </PortalProvider>
             </CardCheckoutHost>
-            {navigationReady && <NoticeDelivery navigation={navigation} />}
+            {navigationReady && <BackgroundWork navigation={navigation} />}
           </ToastHost>
         </NavigationContainer>
       </LiveProvider>
@@ -88,11 +90,13 @@ export function SignedInApp(): ReactNode {
   );
 }
 
-function NoticeDelivery({
+/** What goes on whichever screen is showing. */
+function BackgroundWork({
   navigation,
 }: {
   navigation: NavigationContainerRef<RootStackParams>;
 }): null {
+  useUnsettledPayments();
   usePushRegistration();
   // A banner would only cover the screen that already shows its news.
   useNoticeBanners(({ kind, id }) => {

@@ -9,7 +9,7 @@ import { itemCountOf, withLineAdded, withLineTaken } from '@/utils/cart-lines';
 import { useNow } from './now';
 
 /** Renders again only when the selected value changes, so one tap redraws one card of a long menu. */
-function useFromVisits<Value>(select: (visits: Visits) => Value): Value {
+export function useFromVisits<Value>(select: (visits: Visits) => Value): Value {
   const { visits } = useSession();
   return useSyncExternalStore(visits.subscribe, () => select(visits.read()));
 }

@@ -1,9 +1,6 @@
 import { MINUTE_MS } from '@bluehour/core/wall-time';
-import { useQuery } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '@/contexts/services';
-import { useSession } from '@/contexts/session';
 import { useToast } from '@/contexts/toasts';
 import type { NoticeHandler, PushNotice } from '@/services/push';
 import { serverNow } from '@/services/server-clock';
@@ -12,25 +9,6 @@ import { useOpenNotice } from './open-notice';
 import { useRefresh } from './queries';
 
 const FRESH_MS = MINUTE_MS;
-
-/** Asks once a start, and hands the token to the server as soon as it can be reached. */
-export function usePushRegistration(): void {
-  const { push } = useServices();
-  const { call } = useSession();
-  const [token, setToken] = useState<string | null>(null);
-  useEffect(() => void push.register().then(setToken), [push]);
-
-  useQuery({
-    queryKey: ['push-token', token],
-    queryFn: () =>
-      call('PUT /me/push-token', {
-        body: { token: token!, platform: Platform.OS === 'ios' ? 'ios' : 'android' },
-      }).then(() => true),
-    enabled: token !== null,
-    // A profile has one token, so the device in use claims it back from any other.
-    staleTime: 10 * MINUTE_MS,
-  });
-}
 
 /** Shows each new notice once as a banner, whether push or polling brings it first. */
 export function useNoticeBanners(isOnScreen: (subject: PushNotice['subject']) => boolean): void {

@@ -1,14 +1,20 @@
-import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { StackActions } from '@react-navigation/native';
+import { useIsMutating, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { LIVE_POLL_MS } from '@/constants/timings';
 import { useSession } from '@/contexts/session';
-import { failedWith, leavesOutcomeUnknown } from '@/services/api';
+import { useToast } from '@/contexts/toasts';
+import { failedWith } from '@/services/api';
 import { buzzForSuccess } from '@/services/haptics';
 import { lookUpPayment, type Paid, payForCart } from '@/services/pay-for-cart';
 import type { Visit } from '@/types/visit';
-import { useOnline } from './online';
+import { useFromVisits } from './cart';
+import { useAppNavigation } from './navigation';
 import { orderKey } from './orders';
 import { useRefresh } from './queries';
+
+const mutationKey = ['pay'];
+const NOT_FOUND =
+  'We found no order for that payment. Your cart is as you left it, and paying again cannot charge you twice.';
 
 export interface Payment {
   stage: 'ready' | 'paying' | 'checking';
@@ -18,63 +24,79 @@ export interface Payment {
   pay(): void;
 }
 
-export function usePayment(visit: Visit, onPaid: (paid: Paid) => void): Payment {
+/** Opens tracking for a guest who is waiting at the cart, and tells one who has moved on. */
+function useShowPaid(): (paid: Paid) => void {
+  const queryClient = useQueryClient();
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const refresh = useRefresh('orders', 'wallet');
+
+  return ({ order, earlier }) => {
+    queryClient.setQueryData(orderKey(order.id), order);
+    refresh();
+    buzzForSuccess();
+    const tracking = { orderId: order.id };
+    const atCart = navigation.getState()?.routes.at(-1)?.name === 'Checkout';
+    // Back to an earlier round's tracking if there is one, so that rounds do not pile up.
+    if (atCart) navigation.dispatch(StackActions.popTo('Order', tracking));
+    if (atCart && !earlier) return;
+    showToast({
+      tone: 'blue',
+      title: 'Your earlier order went through',
+      body: 'You were charged once. Anything that you added since is still in your cart.',
+      onPress: () => navigation.navigate('Order', tracking),
+    });
+  };
+}
+
+export function usePayment(visit: Visit): Payment {
   const session = useSession();
   const queryClient = useQueryClient();
-  const online = useOnline();
-  const onSettled = useRefresh('orders', 'wallet', 'menu');
-  const venueId = visit.venue.id;
-  const mutationKey = ['pay', venueId];
-
-  function finish(paid: Paid): void {
-    queryClient.setQueryData(orderKey(paid.order.id), paid.order);
-    buzzForSuccess();
-    onPaid(paid);
-  }
-
-  const payment = useMutation({
+  const { mutate, isPending, variables, error } = useMutation({
     mutationKey,
     mutationFn: (sent: Visit) => payForCart(session, sent),
-    onSuccess: finish,
-    onSettled,
+    onSuccess: useShowPaid(),
+    onError: useRefresh('wallet', 'menu'),
   });
-  const lookUp = useMutation({
-    mutationFn: (key: string) => lookUpPayment(session, venueId, key),
-    onSuccess: (order) => order && finish({ order, earlier: false }),
-    onSettled,
-  });
-
   // Counted across screens, since the guest may leave the cart and come back while it is paying.
-  const paying = useIsMutating({ mutationKey }) > 0 || payment.isPending;
-  const keyInDoubt = visit.paymentInDoubt && !paying ? visit.paymentKey : null;
-  const { mutate: startLookUp, status: lookUpStatus } = lookUp;
-  useEffect(() => {
-    if (!keyInDoubt || !online || lookUpStatus === 'pending') return;
-    const timer = setTimeout(
-      () => startLookUp(keyInDoubt),
-      lookUpStatus === 'error' ? LIVE_POLL_MS : 500,
-    );
-    return () => clearTimeout(timer);
-  }, [keyInDoubt, online, lookUpStatus, startLookUp]);
-
+  const paying = useIsMutating({ mutationKey }) > 0 || isPending;
+  const outcome = visit.payment?.outcome;
   // A refusal was about the cart as it was sent, so an edit puts it to rest.
-  const refusal =
-    payment.variables?.lines === visit.lines && !leavesOutcomeUnknown(payment.error)
-      ? payment.error
-      : null;
-  const notFound =
-    lookUp.data === null
-      ? 'We found no order for that payment. Your cart is as you left it, and paying again cannot charge you twice.'
-      : undefined;
+  const refusal = outcome === 'refused' && variables?.lines === visit.lines ? error : null;
 
   return {
-    stage: paying ? 'paying' : keyInDoubt ? 'checking' : 'ready',
-    problem: refusal?.message ?? notFound,
+    stage: paying ? 'paying' : outcome === 'unknown' ? 'checking' : 'ready',
+    problem: outcome === 'not_found' ? NOT_FOUND : refusal?.message,
     menuChanged: failedWith(refusal, 'menu_changed'),
-    pay() {
-      if (queryClient.isMutating({ mutationKey })) return;
-      lookUp.reset();
-      payment.mutate(visit);
-    },
+    pay: () => void (queryClient.isMutating({ mutationKey }) || mutate(visit)),
   };
+}
+
+/**
+ * Looks for the order behind each key that a cart still holds: at the start, on coming back online
+ * and whenever orders change. A key left lying would take the next round for a repeat.
+ */
+export function useUnsettledPayments(): void {
+  const session = useSession();
+  const queryClient = useQueryClient();
+  const showPaid = useShowPaid();
+  const paying = useIsMutating({ mutationKey }) > 0;
+  const inDoubt = useFromVisits((visits) =>
+    Object.values(visits).some(({ payment }) => payment?.outcome === 'unknown'),
+  );
+
+  useQuery({
+    queryKey: ['orders', 'unsettled'],
+    async queryFn() {
+      for (const venueId of Object.keys(session.visits.read())) {
+        const paid =
+          !queryClient.isMutating({ mutationKey }) && (await lookUpPayment(session, venueId));
+        if (paid) showPaid(paid);
+      }
+      return null;
+    },
+    enabled: !paying,
+    staleTime: 0,
+    refetchInterval: inDoubt && LIVE_POLL_MS,
+  });
 }

@@ -3,7 +3,6 @@ import type { Visit } from '@/types/visit';
 import { tipOf, withLineTaken } from '@/utils/cart-lines';
 import { randomText } from '@/utils/random-text';
 import { type BluehourApi, failedWith, leavesOutcomeUnknown } from './api';
-import { serverNow } from './server-clock';
 import type { VisitStore } from './visit-store';
 
 // One tap, one charge. The cart's key is saved before anything is sent, and is given up only when
@@ -16,59 +15,56 @@ interface Payer {
 
 export interface Paid {
   order: Order;
-  /** The order is from an earlier tap, made before the cart was edited. */
+  /** The order is from an earlier tap, and may not be what the cart held just now. */
   earlier: boolean;
 }
 
 /** Takes what the order holds out of the cart. Anything added since stays. */
-function settle({ visits }: Payer, order: Order): Order {
+function settle({ visits }: Payer, order: Order, earlier: boolean): Paid {
   const lines = order.lines.reduce(withLineTaken, visits.read()[order.venueId]?.lines ?? []);
   visits.update(order.venueId, {
     lines,
     note: '',
     tipPercent: 0,
-    paymentKey: null,
-    paymentInDoubt: false,
-    confirmedAt: serverNow(),
+    payment: null,
+    confirmedAt: Date.parse(order.createdAt),
   });
-  return order;
+  return { order, earlier: earlier || lines.length > 0 };
 }
 
 export async function payForCart(payer: Payer, visit: Visit): Promise<Paid> {
   const { call, visits } = payer;
-  const idempotencyKey = visits.read()[visit.venue.id]?.paymentKey ?? randomText();
+  const venueId = visit.venue.id;
+  const key = visits.read()[venueId]?.payment?.key ?? randomText();
   const lines = visit.lines.map(({ name: _, ...line }) => line);
   const body = { tableCode: visit.tableCode, lines, note: visit.note, tipMinor: tipOf(visit) };
 
   try {
-    visits.update(visit.venue.id, { paymentKey: idempotencyKey, paymentInDoubt: true });
+    visits.update(venueId, { payment: { key, outcome: 'unknown' } });
     await visits.saved();
-    return {
-      order: settle(payer, await call('POST /orders', { body, idempotencyKey })),
-      earlier: false,
-    };
+    return settle(payer, await call('POST /orders', { body, idempotencyKey: key }), false);
   } catch (error) {
     if (failedWith(error, 'key_reused')) {
-      const order = await call('GET /orders/:id', {
-        params: { id: String(error.details.orderId) },
-      });
-      return { order: settle(payer, order), earlier: true };
+      const params = { id: String(error.details.orderId) };
+      return settle(payer, await call('GET /orders/:id', { params }), true);
     }
-    if (!leavesOutcomeUnknown(error)) visits.update(visit.venue.id, { paymentInDoubt: false });
+    if (!leavesOutcomeUnknown(error))
+      visits.update(venueId, { payment: { key, outcome: 'refused' } });
     throw error;
   }
 }
 
-/** Finds out what became of a payment in doubt. It sends no order. */
-export async function lookUpPayment(
-  payer: Payer,
-  venueId: string,
-  idempotencyKey: string,
-): Promise<Order | null> {
-  const [order] = (await payer.call('GET /orders', { query: { idempotencyKey } })).items;
-  // The payment's own reply may have come in meanwhile, and settled it.
-  if (payer.visits.read()[venueId]?.paymentKey !== idempotencyKey) return order ?? null;
-  if (order) return settle(payer, order);
-  payer.visits.update(venueId, { paymentInDoubt: false });
+/** Settles the cart if an order turns out to hold its key. It sends no order. */
+export async function lookUpPayment(payer: Payer, venueId: string): Promise<Paid | null> {
+  const { call, visits } = payer;
+  const payment = visits.read()[venueId]?.payment;
+  if (!payment) return null;
+
+  const [order] = (await call('GET /orders', { query: { idempotencyKey: payment.key } })).items;
+  // Another tap or look-up has taken over meanwhile.
+  if (visits.read()[venueId]?.payment !== payment) return null;
+  if (order) return settle(payer, order, payment.outcome !== 'unknown');
+  if (payment.outcome === 'unknown')
+    visits.update(venueId, { payment: { ...payment, outcome: 'not_found' } });
   return null;
 }

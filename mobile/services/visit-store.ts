@@ -1,5 +1,7 @@
 import type { Seat } from '@bluehour/core/api/menus';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { TABLE_REMEMBERED_MS } from '@/constants/timings';
 import type { Visit } from '@/types/visit';
 
 export type Visits = Record<string, Visit>;
@@ -15,8 +17,6 @@ export interface VisitStore {
   saved(): Promise<void>;
 }
 
-const NEW_CART = { lines: [], note: '', tipPercent: 0, paymentKey: null, paymentInDoubt: false };
-
 export async function openVisitStore(profileId: string): Promise<VisitStore> {
   const storageKey = `visits:${profileId}`;
   const listeners = new Set<() => void>();
@@ -31,21 +31,34 @@ export async function openVisitStore(profileId: string): Promise<VisitStore> {
     listeners.forEach((listener) => listener());
   }
 
+  // Two tabs of one browser share the storage, and must share the cart's key too.
+  if (Platform.OS === 'web') {
+    addEventListener('storage', ({ key, newValue }) => {
+      if (key !== storageKey) return;
+      visits = JSON.parse(newValue ?? '{}');
+      listeners.forEach((listener) => listener());
+    });
+  }
+
   return {
     read: () => visits,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    sitAt: (seat, tableCode, now) =>
-      put({
-        ...NEW_CART,
-        ...visits[seat.venue.id],
-        ...seat,
-        tableCode,
-        scannedAt: now,
-        confirmedAt: now,
-      }),
+    sitAt(seat, tableCode, now) {
+      const {
+        lines = [],
+        payment = null,
+        note = '',
+        tipPercent = 0,
+        scannedAt = 0,
+      } = visits[seat.venue.id] ?? {};
+      // Another night's tip and note could go through unnoticed.
+      const extras =
+        now - scannedAt < TABLE_REMEMBERED_MS ? { note, tipPercent } : { note: '', tipPercent: 0 };
+      put({ ...seat, ...extras, lines, payment, tableCode, scannedAt: now, confirmedAt: now });
+    },
     update(venueId, change) {
       const visit = visits[venueId];
       if (visit) put({ ...visit, ...change });

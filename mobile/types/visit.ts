@@ -19,7 +19,5 @@ export interface Visit extends Seat {
   note: string;
   tipPercent: number;
   /** Kept, through cart edits too, until an order is known to hold it. */
-  paymentKey: string | null;
-  /** A payment was sent and its outcome is not known. */
-  paymentInDoubt: boolean;
+  payment: { key: string; outcome: 'unknown' | 'not_found' | 'refused' } | null;
 }

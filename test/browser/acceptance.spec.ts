@@ -159,7 +159,10 @@ test('check 8: a low balance disables Pay and offers Top up', async ({ stack, op
 
   await button(page, 'Top up').click();
   await expect(field(page, 'Amount in EUR')).toHaveValue('5.00');
+  stack.standIns.cards.webhooks.hold();
   await payByCard(page, 'Succeeds');
+  await expect(text(page, 'A top-up of €5.00 is pending')).toBeVisible();
+  await stack.standIns.cards.webhooks.release('oldest-first');
   await expect(button(page, 'Pay €12.00')).toBeEnabled();
 });
 

@@ -44,7 +44,7 @@ test('a payment that arrives late is shown, not doubled, even after a cart edit'
   openApp,
 }) => {
   const { venue, guest } = await atTheBar(stack);
-  const page = await openApp(guest);
+  const page = await openApp(guest, withoutSockets);
   await fillCart(page, venue.tables.t4, ['Cola']);
   const deliverLate = await cutPayments(page, guest, { afterArrival: false });
   await button(page, 'Pay €4.00').click();
@@ -61,6 +61,43 @@ test('a payment that arrives late is shown, not doubled, even after a cart edit'
 
   await button(page, 'Menu').click();
   await expect(button(page, 'View cart 1 item · €4.00')).toBeVisible();
+});
+
+test('a payment left in doubt is settled on any screen, so the next round is a new one', async ({
+  stack,
+  openApp,
+}) => {
+  const { venue, guest } = await atTheBar(stack);
+  const page = await openApp(guest);
+  await fillCart(page, venue.tables.t4);
+  const deliverLate = await cutPayments(page, guest, { afterArrival: false });
+  await button(page, 'Pay €12.00').click();
+  await expect(page.getByRole('alert')).toContainText('We found no order for that payment');
+  await button(page, 'Back').click();
+
+  await page.unroute('**/orders');
+  await deliverLate();
+  await button(page, /^Your earlier order went through/).click();
+  await button(page, 'Same again').click();
+  await button(page, 'Pay €12.00').click();
+  await expect.poll(guest.balance).toBe(600);
+});
+
+test('two tabs of one browser share a cart, so it is paid once', async ({
+  stack,
+  openApp,
+  appUrl,
+}) => {
+  const { venue, guest } = await atTheBar(stack);
+  const page = await openApp(guest);
+  await fillCart(page, venue.tables.t4);
+  const second = await page.context().newPage();
+  await second.goto(appUrl);
+  await fillCart(second, venue.tables.t4, []);
+
+  await button(second, 'Pay €12.00').click();
+  await expect(text(page, 'Your cart is empty')).toBeVisible();
+  expect(await guest.balance()).toBe(1800);
 });
 
 test('a changed menu marks its lines and keeps the rest', async ({ stack, openApp }) => {

@@ -7,8 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { SummaryLine } from '@/components/ui/Facts';
-import { Icon, Spinner } from '@/components/ui/Icon';
-import { Column, Hairline, Row } from '@/components/ui/Layout';
+import { Icon } from '@/components/ui/Icon';
+import { Hairline, Row } from '@/components/ui/Layout';
 import { ScrollBody } from '@/components/ui/Screen';
 import { StateMessage } from '@/components/ui/StateMessage';
 import { TextField } from '@/components/ui/TextField';
@@ -17,33 +17,32 @@ import { useSession } from '@/contexts/session';
 import { useTableLabelAt, useTableNeedsConfirming } from '@/hooks/cart';
 import { useMenu } from '@/hooks/menus';
 import { useAppNavigation } from '@/hooks/navigation';
-import { useOnline } from '@/hooks/online';
 import { usePayment } from '@/hooks/payment';
-import type { Paid } from '@/services/pay-for-cart';
 import type { Visit } from '@/types/visit';
 import { findItemOnSale, lineKeyOf, tipOf } from '@/utils/cart-lines';
 import { CartLineRow } from './CartLineRow';
 import { PayBar } from './PayBar';
+import { PaymentProgress } from './PaymentProgress';
 import { OrderingHalt, StillHereQuestion } from './TableBanners';
 import { TipPicker } from './TipPicker';
 
 interface CheckoutProps {
   visit: Visit;
   leftOut: string[];
-  onPaid(paid: Paid): void;
 }
 
-export function Checkout({ visit, leftOut, onPaid }: CheckoutProps): ReactNode {
+export function Checkout({ visit, leftOut }: CheckoutProps): ReactNode {
   const venueId = visit.venue.id;
   const { visits } = useSession();
   const navigation = useAppNavigation();
   const money = useMoney();
   const menu = useMenu(venueId).data;
-  const payment = usePayment(visit, onPaid);
+  const payment = usePayment(visit);
   const atTable = useTableLabelAt(venueId) !== undefined;
   const tableInDoubt = useTableNeedsConfirming(venueId);
 
-  if (payment.stage === 'checking') return <CheckingPayment />;
+  // The cart is out of reach meanwhile, since an edit could no longer change what was sent.
+  if (payment.stage !== 'ready') return <PaymentProgress checking={payment.stage === 'checking'} />;
 
   const leftOutBanner = leftOut.length > 0 && (
     <Banner tone="amber" title={`Not available now: ${leftOut.join(', ')}`} />
@@ -56,14 +55,12 @@ export function Checkout({ visit, leftOut, onPaid }: CheckoutProps): ReactNode {
     return (
       <ScrollBody>
         {leftOutBanner}
-        {payment.stage === 'ready' && (
-          <StateMessage
-            icon="bag-handle-outline"
-            title="Your cart is empty"
-            hint="Pick something from the menu."
-            action={browse}
-          />
-        )}
+        <StateMessage
+          icon="bag-handle-outline"
+          title="Your cart is empty"
+          hint="Pick something from the menu."
+          action={browse}
+        />
       </ScrollBody>
     );
   }
@@ -136,23 +133,5 @@ export function Checkout({ visit, leftOut, onPaid }: CheckoutProps): ReactNode {
         }
       />
     </>
-  );
-}
-
-function CheckingPayment(): ReactNode {
-  const online = useOnline();
-  return (
-    <Column fill centered gap={12} role="status" style={{ padding: 32 }}>
-      <Spinner large />
-      <AppText variant="title" centered>
-        Checking your payment
-      </AppText>
-      <AppText variant="detail" centered>
-        {online
-          ? 'We are asking whether your order arrived.'
-          : 'We will know as soon as you are back online.'}{' '}
-        You will not be charged twice.
-      </AppText>
-    </Column>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { Footer } from '@/components/ui/Screen';
+import { PendingTopUp } from '@/components/wallet/PendingTopUp';
 import { TopUpSheet } from '@/components/wallet/TopUpSheet';
 import { LIVE_POLL_MS } from '@/constants/timings';
 import { useMoney } from '@/contexts/currency';
@@ -38,6 +39,7 @@ export function PayBar({ totalMinor, payment, linesChanged, obstacle }: PayBarPr
         ) : (
           payment.problem && <Banner tone="red" title={payment.problem} />
         ))}
+      {short && <PendingTopUp />}
       <Row gap={10}>
         <Icon name="wallet" color="accent" />
         <Column fill aria-live="polite">
@@ -67,8 +69,7 @@ export function PayBar({ totalMinor, payment, linesChanged, obstacle }: PayBarPr
       </Row>
       <Button
         label={`Pay ${money(totalMinor)}`}
-        busy={payment.stage === 'paying'}
-        disabled={payment.stage === 'ready' && (blocked || short || !wallet || !online)}
+        disabled={blocked || short || !wallet || !online}
         onPress={payment.pay}
       />
       {toppingUp && <TopUpSheet shortMinor={shortMinor} onClose={() => setToppingUp(false)} />}
