@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { gathered } from '@bluehour/server/db/gathered';
 import { prepared } from '@bluehour/server/db/prepared';
 import { venues } from '@bluehour/server/db/schema/index';
+import { findTable } from '@bluehour/server/menus/find-table';
 import { and, eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
 import { bodyOf } from '../support/client';
@@ -64,4 +65,17 @@ test('a payment that the database refuses does not cost a connection', async () 
   expect(outcomeOf(await guest.post('/orders', bar.order()))).toBe('low_balance');
   stack.context.db.$client.off('release', onRelease);
   expect(onRelease.mock.calls.filter(([broken]) => broken)).toHaveLength(0);
+});
+
+test("simultaneous scans each find their own table, whatever another guest's code holds", async () => {
+  const bars = [await stack.venue(), await stack.venue()];
+  const codes = [...bars.map((bar) => bar.tables.t4.code), 'tbl:\ud800', 'tbl:"},\\u0000'];
+  const guests = await atOnce(codes.length, () => stack.guest());
+  const outcomes = await atOnce(codes.length, (turn) =>
+    findTable(stack.context, guests[turn].id, codes[turn]).then(
+      ({ venue }) => venue.id,
+      ({ code }) => code,
+    ),
+  );
+  expect(outcomes).toEqual([bars[0].id, bars[1].id, 'not_found', 'not_found']);
 });

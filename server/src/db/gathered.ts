@@ -1,7 +1,7 @@
 import DataLoader from 'dataloader';
-import type { Column, SQL } from 'drizzle-orm';
+import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from './database';
-import { isAnyOf, type Placeholders, type Preparable, prepared } from './prepared';
+import { arrayOf, type Placeholders, type Preparable, prepared } from './prepared';
 
 /**
  * A look-up by key, where those that arrive in one turn of the event loop share one statement.
@@ -9,11 +9,11 @@ import { isAnyOf, type Placeholders, type Preparable, prepared } from './prepare
  */
 export function gathered<Row>(
   name: string,
-  build: (db: Executor, isAskedFor: (key: Column) => SQL) => Preparable<Row[]>,
+  build: (db: Executor, isAskedFor: (key: Column) => SQL, keys: Placeholder) => Preparable<Row[]>,
   keyOf: (row: Row) => string,
 ): (db: Executor, key: string) => Promise<Row | undefined> {
   const selectRows = prepared(name, (db, { keys }: Placeholders<{ keys: readonly string[] }>) =>
-    build(db, (key) => isAnyOf(key, keys)),
+    build(db, (key) => sql`${key} = any(${arrayOf(key.getSQLType(), keys)})`, keys),
   );
 
   function createLoader(db: Executor): DataLoader<string, Row | undefined> {

@@ -1,4 +1,4 @@
-import { type Column, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { type Placeholder, type SQL, sql } from 'drizzle-orm';
 import type { Executor } from './database';
 
 export type Placeholders<Values> = { [Name in keyof Values]: Placeholder<string, Values[Name]> };
@@ -17,8 +17,8 @@ export interface Preparable<Result> {
 }
 
 /** The subquery hides the length of the list, for which PostgreSQL would plan afresh every time. */
-export function isAnyOf(column: Column, list: Placeholder): SQL {
-  return sql`${column} = any(array(select unnest(${list}::${sql.raw(column.getSQLType())}[])))`;
+export function arrayOf(type: string, list: Placeholder): SQL {
+  return sql`array(select unnest(${list}::${sql.raw(type)}[]))`;
 }
 
 /**

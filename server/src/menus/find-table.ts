@@ -1,10 +1,11 @@
 import type { MenuItem, Ordering, Seat } from '@bluehour/core/api/menus';
 import { readTableQr } from '@bluehour/core/table-code';
 import { MINUTE_MS } from '@bluehour/core/wall-time';
-import { and, eq, gt, lt, type Placeholder, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { gathered } from '../db/gathered';
 import { jsonRows } from '../db/json-rows';
-import { isAnyOf, type Placeholders, prepared } from '../db/prepared';
+import { arrayOf } from '../db/prepared';
 import {
   menuCategories,
   menuItems,
@@ -32,23 +33,19 @@ export interface FoundTable extends Seat {
   itemsOnSale: ItemOnSale[];
 }
 
-function missesBy(profileId: string | Placeholder, since: Date | Placeholder): SQL | undefined {
+function missesBy(profileId: string | SQL, since: Date | SQL): SQL | undefined {
   return and(eq(tableCodeMisses.profileId, profileId), gt(tableCodeMisses.createdAt, since));
 }
 
-const selectTable = prepared(
+// A scan has several parts, so it is looked up by their JSON text.
+const SCAN_RECORD = sql`scan (code text, "itemIds" uuid[], "profileId" uuid, since timestamptz)`;
+
+const selectTable = gathered(
   'find-table',
-  (
-    db,
-    {
-      code,
-      itemIds,
-      profileId,
-      since,
-    }: Placeholders<{ code: string; itemIds: string[]; profileId: string; since: Date }>,
-  ) =>
+  (db, _isAskedFor, scans) =>
     db
       .select({
+        scanText: sql<string>`scan_text`,
         table: { id: tables.id, venueId: tables.venueId, label: tables.label },
         venue: { id: venues.id, name: venues.name, coverKey: venues.coverKey },
         schedule: scheduleColumns,
@@ -61,19 +58,26 @@ const selectTable = prepared(
             ageRestricted: menuItems.ageRestricted,
             optionGroups: menuItems.optionGroups,
           },
-          sql`${menuItems} where ${isAnyOf(menuItems.id, itemIds)} and ${menuItems.available} and not ${menuItems.retired}
+          sql`${menuItems} where ${menuItems.id} = any(scan."itemIds") and ${menuItems.available} and not ${menuItems.retired}
             and (select ${menuCategories.venueId} from ${menuCategories} where ${menuCategories.id} = ${menuItems.categoryId}) = ${venues.id}`,
         ),
       })
-      .from(tables)
+      .from(
+        sql`unnest(${arrayOf('text', scans)}) scan_text cross join json_to_record(scan_text::json) ${SCAN_RECORD}`,
+      )
+      .innerJoin(tables, sql`upper(${tables.qrCode}) = upper(scan.code)`)
       .innerJoin(venues, eq(venues.id, tables.venueId))
       .leftJoin(menuStates, eq(menuStates.venueId, tables.venueId))
       .where(
         and(
-          sql`upper(${tables.qrCode}) = upper(${code}) and ${tables.active} and ${venues.active}`,
-          lt(db.$count(tableCodeMisses, missesBy(profileId, since)), MAX_MISSES),
+          sql`${tables.active} and ${venues.active}`,
+          lt(
+            db.$count(tableCodeMisses, missesBy(sql`scan."profileId"`, sql`scan.since`)),
+            MAX_MISSES,
+          ),
         ),
       ),
+  (found) => found.scanText,
 );
 
 const inTurn = createTurns();
@@ -98,7 +102,9 @@ async function findOrCountMiss(
   const code = readTableQr(qrText);
   if (code) {
     const since = new Date(now().getTime() - MISS_WINDOW_MS);
-    const [table] = await selectTable(db, { code: code.trim(), itemIds, profileId, since });
+    // Half of a surrogate pair is not JSON to PostgreSQL, and would fail other guests' scans too.
+    const scan = { code: Buffer.from(code.trim()).toString(), itemIds, profileId, since };
+    const table = await selectTable(db, JSON.stringify(scan));
     if (table) return table;
 
     if ((await db.$count(tableCodeMisses, missesBy(profileId, since))) >= MAX_MISSES) {

@@ -53,16 +53,15 @@ async function payForOrder(
   };
   const night = nightOf(place.schedule, now.getTime());
   const reference = await storePaidOrder(context.db, {
-    ...order,
-    ...stamp,
     profileId: guest.id,
     night,
+    ...order,
+    ...stamp,
   });
 
   context.announce({ topics: ['orders', 'wallet'], profileId: guest.id });
   context.announce({ topics: ['orders', 'notices'], staffVenueId: order.venueId });
   return presentOrder({
-    ...order,
     reference,
     venueName: place.venue.name,
     timeZone: place.schedule.timeZone,
@@ -73,6 +72,7 @@ async function payForOrder(
     updatedAt: now,
     events: [],
     refunds: [],
+    ...order,
   });
 }
 

@@ -83,12 +83,12 @@ const insertPaidOrder = prepared('store-paid-order', (db, order: Placeholders<Va
 export async function storePaidOrder(db: Database, order: PaidOrder): Promise<string> {
   const itemCount = order.lines.reduce((sum, line) => sum + line.qty, 0);
   const values = {
-    ...order,
     debitMinor: -order.totalMinor,
     linesJson: JSON.stringify(
-      order.lines.map((line, sortOrder) => ({ ...line, orderId: order.id, sortOrder })),
+      order.lines.map((line, sortOrder) => ({ orderId: order.id, sortOrder, ...line })),
     ),
     staffNotice: `${itemCount} ${itemCount === 1 ? 'item' : 'items'} for ${order.tableLabel}`,
+    ...order,
   };
   const [placed] = await attemptWrite(db, (on) => insertPaidOrder(on, values)).catch(
     explainOverdraft,
