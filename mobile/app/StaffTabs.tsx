@@ -1,6 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useNewOrderBell, useScreenKeptAwake } from '@/hooks/shift-alerts';
+import { useQueueBell, useScreenKeptAwake } from '@/hooks/shift-alerts';
 import { useOrderQueue } from '@/hooks/staff-orders';
 import { useVenueBook } from '@/hooks/staff-reservations';
 import type { StaffTabParams } from '@/types/navigation';
@@ -14,11 +14,11 @@ import { renderTabScene, tabOptions, useTabBarLook } from './tab-options';
 const Tab = createBottomTabNavigator<StaffTabParams>();
 
 export function StaffTabs(): ReactNode {
-  const queue = useOrderQueue().data;
+  const queue = useOrderQueue();
   const requests = useVenueBook({ show: 'requests' }).data?.items.length;
-  const newOrders = queue?.filter(({ status }) => status === 'placed').length;
+  const newOrders = queue.data?.filter(({ status }) => status === 'placed').length;
   const look = useTabBarLook();
-  useNewOrderBell(queue);
+  useQueueBell(queue);
   useScreenKeptAwake();
 
   return (

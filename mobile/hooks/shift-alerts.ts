@@ -1,16 +1,45 @@
 import type { Order } from '@bluehour/core/api/orders';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { setAudioModeAsync, useAudioPlayer } from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useSyncExternalStore } from 'react';
 import { AppState, Platform, Vibration } from 'react-native';
 import bellSound from '@/assets/sounds/new-order.wav';
+import { useOnline } from './online';
 
 const BUZZ_PATTERN = [0, 250, 120, 250];
 
-/** Rings and vibrates when an order joins the queue. */
-export function useNewOrderBell(queue: Order[] | undefined): void {
+/** A browser allows neither sound nor vibration before the first touch. */
+function isSoundAllowed(): boolean {
+  return Platform.OS !== 'web' || navigator.userActivation.hasBeenActive;
+}
+
+function onAnyClick(listener: () => void): () => void {
+  if (Platform.OS !== 'web') return () => {};
+  addEventListener('click', listener, true);
+  return () => removeEventListener('click', listener, true);
+}
+
+export function useSoundAllowed(): boolean {
+  return useSyncExternalStore(onAnyClick, isSoundAllowed);
+}
+
+export function useHasLostServer(queue: UseQueryResult): boolean {
+  return !useOnline() || queue.isError;
+}
+
+/** Rings and vibrates when an order joins the queue, and when the queue loses the server. */
+export function useQueueBell(queue: UseQueryResult<Order[]>): void {
   const bell = useAudioPlayer(bellSound);
   const knownIds = useRef<Set<string>>(null);
+  const lost = useHasLostServer(queue);
+  const orders = queue.data;
+
+  const ring = useEffectEvent(() => {
+    if (!isSoundAllowed()) return;
+    Vibration.vibrate(BUZZ_PATTERN);
+    void bell.seekTo(0).then(() => bell.play());
+  });
 
   useEffect(() => {
     // The bar's music may be playing from this very device, and its switch may be on silent.
@@ -20,15 +49,15 @@ export function useNewOrderBell(queue: Order[] | undefined): void {
   }, []);
 
   useEffect(() => {
-    if (!queue) return;
+    if (!orders) return;
     const known = knownIds.current;
-    knownIds.current = new Set(queue.map(({ id }) => id));
-    // A browser allows neither sound nor vibration before the first touch.
-    const allowed = Platform.OS !== 'web' || navigator.userActivation.hasBeenActive;
-    if (!allowed || !known || queue.every(({ id }) => known.has(id))) return;
-    Vibration.vibrate(BUZZ_PATTERN);
-    void bell.seekTo(0).then(() => bell.play());
-  }, [queue, bell]);
+    knownIds.current = new Set(orders.map(({ id }) => id));
+    if (known && orders.some(({ id }) => !known.has(id))) ring();
+  }, [orders]);
+
+  useEffect(() => {
+    if (lost) ring();
+  }, [lost]);
 }
 
 export function useScreenKeptAwake(): void {

@@ -167,6 +167,7 @@ test("staff work through the night's book", async ({ stack, openApp }) => {
   await page.getByRole('searchbox').fill('absent');
   await expect(present).toHaveCount(0);
   await button(page, 'No-show').click();
+  await button(page, 'Yes, no-show').click();
 
   await button(page, 'Clear search').click();
   await button(page, 'Next night').click();

@@ -10,6 +10,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen, ScrollBody } from '@/components/ui/Screen';
 import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useOwnProfile } from '@/hooks/profile';
+import { useSoundAllowed } from '@/hooks/shift-alerts';
 import { useFinishedOrders, useOrderQueue } from '@/hooks/staff-orders';
 import type { StaffTabParams } from '@/types/navigation';
 
@@ -19,6 +20,7 @@ export function QueueTab({
 }: BottomTabScreenProps<StaffTabParams, 'Queue'>): ReactNode {
   const { staffVenueName } = useOwnProfile();
   const queue = useOrderQueue();
+  const soundAllowed = useSoundAllowed();
   const [view, setView] = useState<'open' | 'finished'>('open');
   const orderId = route.params?.orderId;
   const showOrder = (id?: string): void => navigation.setParams({ orderId: id });
@@ -26,7 +28,7 @@ export function QueueTab({
   return (
     <Screen
       title="Order queue"
-      subtitle={staffVenueName}
+      subtitle={soundAllowed ? staffVenueName : 'Tap anywhere to turn sound on'}
       headerRight={<NoticeBell />}
       banner={<LostServerAlarm queue={queue} />}
     >

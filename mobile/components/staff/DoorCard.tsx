@@ -2,12 +2,13 @@ import type { StaffReservation } from '@bluehour/core/api/reservations';
 import { canMoveReservation } from '@bluehour/core/reservation-status';
 import { MINUTE_MS, wallClock } from '@bluehour/core/wall-time';
 import { openURL } from 'expo-linking';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ReservationParticulars } from '@/components/bookings/ReservationCard';
 import { AppText } from '@/components/ui/AppText';
 import { Banner, FailureBanner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { IconCircle } from '@/components/ui/Icon';
 import { Column, Hairline, Row } from '@/components/ui/Layout';
 import { Pill, StatusPill } from '@/components/ui/Pill';
@@ -33,6 +34,7 @@ export function DoorCard({ booking, position, isTonight, onTurnAway }: DoorCardP
   const online = useOnline();
   const answer = useAnswerReservation(booking);
   const arrival = useRecordArrival();
+  const [askingNoShow, setAskingNoShow] = useState(false);
   const resting = !useHasSettled(`${position} ${booking.status}`) || answer.isPending;
   const { guestPhone, status, change, answerBy, arrivedAt, load } = booking;
   const guestName = booking.guestName ?? 'Former guest';
@@ -55,7 +57,10 @@ export function DoorCard({ booking, position, isTonight, onTurnAway }: DoorCardP
     const completed = { label: 'Completed', variant: 'tinted', ...moveTo('completed') } as const;
     return arrivedAt
       ? [completed]
-      : [{ label: 'No-show', variant: 'softDanger', ...moveTo('no_show') }, completed];
+      : [
+          { label: 'No-show', variant: 'softDanger', onPress: () => setAskingNoShow(true) },
+          completed,
+        ];
   }
 
   const actions = listActions();
@@ -149,6 +154,15 @@ export function DoorCard({ booking, position, isTonight, onTurnAway }: DoorCardP
             />
           ))}
         </Row>
+      )}
+      {askingNoShow && status === 'confirmed' && (
+        <ConfirmDialog
+          title="Mark as a no-show?"
+          body={`${guestName} is told, and it cannot be undone.`}
+          progress={answer}
+          keep={{ label: 'Keep waiting', onPress: () => setAskingNoShow(false) }}
+          confirm={{ label: 'Yes, no-show', onPress: () => answer.mutate({ status: 'no_show' }) }}
+        />
       )}
     </Card>
   );

@@ -6,7 +6,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { GUTTER } from '@/constants/layout';
 import { useSpokenOnIos } from '@/hooks/announce';
 import { useNow } from '@/hooks/now';
-import { useOnline } from '@/hooks/online';
+import { useHasLostServer } from '@/hooks/shift-alerts';
 import { usePalette } from '@/hooks/theme';
 import { describeAge } from '@/utils/wording';
 
@@ -16,7 +16,7 @@ const ALARM = 'Offline: new orders are not arriving';
 export function LostServerAlarm({ queue }: { queue: UseQueryResult }): ReactNode {
   const { dangerFill } = usePalette();
   const ageMs = useNow(Date.now) - queue.dataUpdatedAt;
-  const lost = !useOnline() || queue.isError;
+  const lost = useHasLostServer(queue);
   useSpokenOnIos(lost ? ALARM : undefined);
   if (!lost) return null;
 

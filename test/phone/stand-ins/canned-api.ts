@@ -69,7 +69,7 @@ function repliesFrom(records) {
       records.topUps.find(({ id }) => id === params.id),
     'POST /wallet/topups': ({ body }) => {
       records.topUps.unshift(pendingTopUp(body.amountMinor));
-      return { transaction: records.topUps[0], checkoutUrl: CHECKOUT_URL, returnUrl: RETURN_URL };
+      return { transaction: records.topUps[0], checkoutUrl: CHECKOUT_URL };
     },
 
     'GET /staff/orders': ({ query }) =>
