@@ -1,12 +1,8 @@
 import type { OptionChoice } from '@bluehour/core/api/menus';
+import { countOf } from '@bluehour/core/count-of';
 import { MINUTE_MS, wallDayAndClock } from '@bluehour/core/wall-time';
 import { formatISO } from 'date-fns/formatISO';
 import { isThisYear } from 'date-fns/isThisYear';
-
-/** "1 guest", "4 guests" */
-export function countOf(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 /** "45 min", "1 h 20 min", "3 days" */
 export function describeDuration(ms: number): string {

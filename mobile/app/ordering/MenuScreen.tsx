@@ -1,4 +1,5 @@
 import type { MenuItem } from '@bluehour/core/api/menus';
+import { countOf } from '@bluehour/core/count-of';
 import { subtotalOf } from '@bluehour/core/pricing';
 import { type ReactNode, useState } from 'react';
 import { ItemSheet } from '@/components/ordering/ItemSheet';
@@ -16,7 +17,6 @@ import { useMenu } from '@/hooks/menus';
 import { useAppNavigation, useOpenGuestTab } from '@/hooks/navigation';
 import type { RootScreenProps } from '@/types/navigation';
 import { itemCountOf } from '@/utils/cart-lines';
-import { countOf } from '@/utils/wording';
 
 /** At a scanned table it takes orders. From anywhere else it is only for reading. */
 export function MenuScreen({ route }: RootScreenProps<'Menu'>): ReactNode {

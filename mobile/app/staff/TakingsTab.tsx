@@ -1,4 +1,5 @@
 import type { NightTakings, Takings } from '@bluehour/core/api/orders';
+import { countOf } from '@bluehour/core/count-of';
 import { wallDay } from '@bluehour/core/wall-time';
 import { type ReactNode, useState } from 'react';
 import { WeekChart } from '@/components/staff/WeekChart';
@@ -14,7 +15,6 @@ import { UnderlineTabs } from '@/components/ui/UnderlineTabs';
 import { useMoney } from '@/contexts/currency';
 import { useOwnProfile } from '@/hooks/profile';
 import { useTakings } from '@/hooks/staff-orders';
-import { countOf } from '@/utils/wording';
 
 type Span = keyof Takings['bestSellers'];
 

@@ -1,4 +1,5 @@
 import type { Reservation } from '@bluehour/core/api/reservations';
+import { countOf } from '@bluehour/core/count-of';
 import { canMoveReservation } from '@bluehour/core/reservation-status';
 import { wallClock, wallDateOf, wallDay } from '@bluehour/core/wall-time';
 import type { ReactNode } from 'react';
@@ -10,7 +11,7 @@ import { Thumbnail } from '@/components/ui/Picture';
 import { StatusPill } from '@/components/ui/Pill';
 import type { ToneName } from '@/constants/palette';
 import { useNow } from '@/hooks/now';
-import { countOf, describeBooking } from '@/utils/wording';
+import { describeBooking } from '@/utils/wording';
 
 /** What the guest most needs to know beyond the status. */
 function remarkOn(booking: Reservation): { text: string; tone: ToneName } | null {

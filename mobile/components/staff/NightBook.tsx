@@ -1,4 +1,5 @@
 import type { StaffReservation } from '@bluehour/core/api/reservations';
+import { countOf } from '@bluehour/core/count-of';
 import { shiftDate, wallDay } from '@bluehour/core/wall-time';
 import { type ReactNode, useState } from 'react';
 import { useDebounce } from 'use-debounce';
@@ -10,7 +11,6 @@ import { Toolbar } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { SEARCH_PAUSE_MS } from '@/constants/timings';
 import { useVenueBook } from '@/hooks/staff-reservations';
-import { countOf } from '@/utils/wording';
 import { DoorCard } from './DoorCard';
 
 /** One night's confirmed bookings, searchable by name. */

@@ -1,10 +1,10 @@
 import { readdir, stat } from 'node:fs/promises';
 import { basename, join } from 'node:path';
+import { countOf } from '@bluehour/core/count-of';
 import { inNaturalOrder } from '../venues/typed-text';
 import type { Desk } from './desk';
 import { causeOf, refuse } from './explain-failure';
 import { readFileUpTo } from './files';
-import { counted } from './wording';
 
 export const MAX_PICTURE_MEGABYTES = 30;
 
@@ -53,6 +53,6 @@ export async function gatherPictures(desk: Desk, typedPaths: string[]): Promise<
   for (const path of paths)
     await checkPicture(path).catch((error: unknown) => problems.push(`${path}: ${causeOf(error)}`));
   if (problems.length > 0)
-    refuse(`${counted(problems.length, 'photo')} cannot be used. None was added.`, problems);
+    refuse(`${countOf(problems.length, 'photo')} cannot be used. None was added.`, problems);
   return paths;
 }

@@ -1,3 +1,4 @@
+import { countOf } from '@bluehour/core/count-of';
 import { getTableColumns, sql } from 'drizzle-orm';
 import { attemptWrite, type Database } from '../db/database';
 import type { RequestStamp } from '../db/idempotency';
@@ -87,7 +88,7 @@ export async function storePaidOrder(db: Database, order: PaidOrder): Promise<st
     linesJson: JSON.stringify(
       order.lines.map((line, sortOrder) => ({ orderId: order.id, sortOrder, ...line })),
     ),
-    staffNotice: `${itemCount} ${itemCount === 1 ? 'item' : 'items'} for ${order.tableLabel}`,
+    staffNotice: `${countOf(itemCount, 'item')} for ${order.tableLabel}`,
     ...order,
   };
   const [placed] = await attemptWrite(db, (on) => insertPaidOrder(on, values)).catch(

@@ -1,9 +1,9 @@
+import { countOf } from '@bluehour/core/count-of';
 import type { Command } from 'commander';
 import { runAudit } from '../../audit/run-audit';
 import { defineCommand } from '../define-command';
 import type { Desk } from '../desk';
 import { refuse } from '../explain-failure';
-import { counted } from '../wording';
 
 export function addAuditCommand(program: Command, desk: Desk): void {
   const summary =
@@ -11,7 +11,7 @@ export function addAuditCommand(program: Command, desk: Desk): void {
   defineCommand(program, 'audit', summary).action(async () => {
     const messages = (await runAudit(await desk.open())).map(({ message }) => message);
     if (messages.length > 0)
-      refuse(`The audit has ${counted(messages.length, 'finding')}:`, messages);
+      refuse(`The audit has ${countOf(messages.length, 'finding')}:`, messages);
     desk.say('The audit found nothing: balances, orders and top-ups all agree with the ledger.');
   });
 }

@@ -1,8 +1,9 @@
+import { countOf } from '@bluehour/core/count-of';
 import { wallDayAndClock } from '@bluehour/core/wall-time';
 import type { Booking } from '../../reservations/read-reservations';
 import { changeOf, type Wish } from '../../reservations/seats';
 import { inVenueTime } from '../../venues/zone-time';
-import { counted, inColumns } from '../wording';
+import { inColumns } from '../wording';
 
 function toRow(booking: Booking): string[] {
   const describe = ({ startsAt, partySize }: Wish): string =>
@@ -19,7 +20,7 @@ function toRow(booking: Booking): string[] {
 export function describeAffectedBookings(bookings: Booking[], how: string): string[] {
   if (bookings.length === 0) return [`No live bookings ${how}.`];
   return [
-    `${counted(bookings.length, 'live booking')} ${how}:`,
+    `${countOf(bookings.length, 'live booking')} ${how}:`,
     ...inColumns(bookings.map(toRow)),
     "None was cancelled. The venue's staff can decline or cancel them in the app, which tells the guest.",
   ];

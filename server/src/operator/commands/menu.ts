@@ -1,3 +1,4 @@
+import { countOf } from '@bluehour/core/count-of';
 import type { Command } from 'commander';
 import { importMenu } from '../../menus/import-menu';
 import { listCurrentItems } from '../../menus/stored-menu';
@@ -10,7 +11,6 @@ import { readItemDrafts } from '../sheets/menu-sheet';
 import { openSheet } from '../sheets/open-sheet';
 import { type SaveOptions, saveSheet } from '../sheets/save-sheet';
 import { OPTIONS_EXAMPLE } from '../values/option-groups';
-import { counted } from '../wording';
 import { describeMenuImport } from './import-reports';
 import { importingSheet, type ImportOptions, savingSheet } from './sheet-options';
 
@@ -41,7 +41,7 @@ function addExport(menu: Command, desk: Desk): void {
       const { context, venue } = await desk.openVenue(typedVenue);
       const items = await listCurrentItems(context.db, venue.id);
       await saveSheet(path, toMenuRows(items, context.currency), context.currency, options);
-      desk.say(`${counted(items.length, 'item')} written to ${path}`);
+      desk.say(`${countOf(items.length, 'item')} written to ${path}`);
     },
   );
 }

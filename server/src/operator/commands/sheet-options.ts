@@ -1,9 +1,9 @@
+import { countOf } from '@bluehour/core/count-of';
 import type { Command } from 'commander';
 import type { Desk } from '../desk';
 import type { Columns } from '../sheets/match-columns';
 import { MAX_SHEET_ROWS, type SheetOptions } from '../sheets/open-sheet';
 import { MAX_SHEET_MEGABYTES } from '../sheets/sheet-text';
-import { counted } from '../wording';
 
 export interface ImportOptions extends SheetOptions {
   dryRun: boolean;
@@ -15,7 +15,7 @@ function describeSheet(columns: Columns<string>): string {
       .filter((column) => Boolean(column.required) === required)
       .map(({ headings }) => headings[0])
       .join(', ');
-  return `a CSV file of at most ${MAX_SHEET_MEGABYTES} MB and ${counted(MAX_SHEET_ROWS, 'row')}. Its columns: ${list(true)}. Optional: ${list(false)}`;
+  return `a CSV file of at most ${MAX_SHEET_MEGABYTES} MB and ${countOf(MAX_SHEET_ROWS, 'row')}. Its columns: ${list(true)}. Optional: ${list(false)}`;
 }
 
 export function importingSheet(command: Command, desk: Desk, columns: Columns<string>): Command {

@@ -1,3 +1,4 @@
+import { countOf } from '@bluehour/core/count-of';
 import { formatMoney } from '@bluehour/core/money';
 import { shiftDate } from '@bluehour/core/wall-time';
 import type { Command } from 'commander';
@@ -7,7 +8,6 @@ import { defineVenueCommand } from '../define-command';
 import type { Desk } from '../desk';
 import { type SaveOptions, saveSheet } from '../sheets/save-sheet';
 import { readNight, spanOfNights } from '../values/nights';
-import { counted } from '../wording';
 import { savingSheet } from './sheet-options';
 
 const HEADINGS = ['venue', 'night', 'orders', 'sales', 'tips', 'refunds', 'net owed', 'currency'];
@@ -42,7 +42,7 @@ export function addStatementCommand(program: Command, desk: Desk): void {
       const owedMinor = nights.reduce((sum, { netMinor }) => sum + netMinor, 0);
       desk.say([
         `${venue.name} is owed ${formatMoney(owedMinor, currency)} for ${from} to ${to}.`,
-        `${counted(nights.length, 'night')} written to ${path}`,
+        `${countOf(nights.length, 'night')} written to ${path}`,
       ]);
     });
 }

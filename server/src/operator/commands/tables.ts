@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { countOf } from '@bluehour/core/count-of';
 import type { Command } from 'commander';
 import {
   addTables,
@@ -12,7 +13,7 @@ import { defineCommand, defineVenueCommand } from '../define-command';
 import type { Desk } from '../desk';
 import { refuse } from '../explain-failure';
 import { readTableLabels } from '../values/table-labels';
-import { counted, inColumns, quoted } from '../wording';
+import { inColumns, quoted } from '../wording';
 
 const LABELS_HELP = 'labels, or ranges such as T1..T24';
 const BEYOND_THE_CARD_FONT =
@@ -34,9 +35,9 @@ function addEditing(tables: Command, desk: Desk): void {
       const repeats = labels.length - added.length;
       desk.say([
         ...describeTables(added),
-        `${counted(added.length, 'table')} added to ${venue.name}.`,
+        `${countOf(added.length, 'table')} added to ${venue.name}.`,
       ]);
-      if (repeats > 0) desk.say(`${counted(repeats, 'table')} already there, and left unchanged.`);
+      if (repeats > 0) desk.say(`${countOf(repeats, 'table')} already there, and left unchanged.`);
     });
 
   for (const [name, summary, active] of [
@@ -99,7 +100,7 @@ function addPrint(tables: Command, desk: Desk): void {
         // Loaded on demand, because pdfkit is slow to start.
         const { drawTableCards } = await import('../table-cards');
         await writeFile(path, await drawTableCards(venue.name, cards, font));
-        desk.say(`${counted(cards.length, 'card')} written to ${path}`);
+        desk.say(`${countOf(cards.length, 'card')} written to ${path}`);
       },
     );
 }

@@ -1,3 +1,4 @@
+import { countOf } from '@bluehour/core/count-of';
 import type { Command } from 'commander';
 import { bookingsOverCapacity, listLiveBookings } from '../../audit/affected-bookings';
 import { addVenuePhotos } from '../../venues/add-photos';
@@ -10,7 +11,7 @@ import { gatherPictures, MAX_PICTURE_MEGABYTES, storePictures } from '../picture
 import { openSheet } from '../sheets/open-sheet';
 import { readVenueDrafts, VENUE_COLUMNS } from '../sheets/venue-sheet';
 import { readWholeNumber } from '../values/simple-values';
-import { counted, inColumns } from '../wording';
+import { inColumns } from '../wording';
 import { describeAffectedBookings } from './booking-list';
 import { describeVenueImport } from './import-reports';
 import { importingSheet, type ImportOptions } from './sheet-options';
@@ -84,7 +85,7 @@ function addPhotos(venues: Command, desk: Desk): void {
       const keys = await storePictures(desk, await gatherPictures(desk, paths));
       const added = await addVenuePhotos(context, venue.id, keys, options);
       const repeats = keys.length > added ? ` (${keys.length - added} already there)` : '';
-      desk.say(`${counted(added, 'photo')} added to ${venue.name}${repeats}.`);
+      desk.say(`${countOf(added, 'photo')} added to ${venue.name}${repeats}.`);
     });
 }
 
@@ -109,7 +110,7 @@ function addSeats(venues: Command, desk: Desk): void {
         count || stay
           ? await setCapacity(context, before.id, { seats, stayMinutes: stay })
           : before;
-      const room = venue.seats === null ? 'no limit on seats' : counted(venue.seats, 'seat');
+      const room = venue.seats === null ? 'no limit on seats' : countOf(venue.seats, 'seat');
       desk.say(`${venue.name} has ${room}, and a stay of ${venue.stayMinutes} minutes.`);
       if (venue.seats === null) return;
       const bookings = await bookingsOverCapacity(context, venue);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { countOf } from '@bluehour/core/count-of';
 import { refuse } from '../explain-failure';
-import { counted, quoted } from '../wording';
+import { quoted } from '../wording';
 import { type CsvRow, readCsv } from './csv';
 import { findHeader, type Header, lineAt, typedHeader } from './find-header';
 import { type Columns, matchColumns, readRenames } from './match-columns';
@@ -81,7 +82,7 @@ export async function openSheet<Field extends string>(
   );
   if (body.length === 0) refuse(`${path} has no rows below its headings. Nothing was imported.`);
   if (body.length > MAX_SHEET_ROWS)
-    refuse(`${path} has more than the limit of ${counted(MAX_SHEET_ROWS, 'row')}.`);
+    refuse(`${path} has more than the limit of ${countOf(MAX_SHEET_ROWS, 'row')}.`);
 
   const byField = (line: number, cells: string[]): SheetRow<Field> => {
     const row: SheetRow<Field> = { line, cells: {} };

@@ -1,6 +1,6 @@
+import { countOf } from '@bluehour/core/count-of';
 import { Refusal } from '../../refusal';
 import { refuse } from '../explain-failure';
-import { counted } from '../wording';
 
 export interface SheetRow<Field extends string> {
   line: number;
@@ -73,7 +73,7 @@ export function refuseIfProblems({
 }: Pick<Sheet<string>, 'path' | 'problems'>): void {
   if (problems.length === 0) return;
   refuse(
-    `${path} has ${counted(problems.length, 'problem')}. Nothing was imported.`,
+    `${path} has ${countOf(problems.length, 'problem')}. Nothing was imported.`,
     problems
       .toSorted((a, b) => a.line - b.line)
       .map(({ line, heading, cause }) => `Line ${line}${heading ? `, ${heading}` : ''}: ${cause}`),

@@ -1,8 +1,9 @@
 import type { OptionGroup } from '@bluehour/core/api/menus';
+import { countOf } from '@bluehour/core/count-of';
 import { LIMITS } from '@bluehour/core/limits';
 import { type Currency, toDecimalText } from '@bluehour/core/money';
 import { refuse } from '../explain-failure';
-import { counted, quoted } from '../wording';
+import { quoted } from '../wording';
 import { readPrice } from './prices';
 import { maskQuotedNames, readMaskedName, splitAt, unmask, writeName } from './quoted-names';
 import { NAME_LENGTH } from './simple-values';
@@ -65,7 +66,7 @@ function readGroup(masked: string, currency: Currency): OptionGroup {
   const [min, max] = readChoiceCount(count, options.length);
   if (max === 0 || min > Math.min(max, options.length))
     refuse(
-      `nobody can choose ${count} of the ${counted(options.length, 'option')} in ${quoted(name)}`,
+      `nobody can choose ${count} of the ${countOf(options.length, 'option')} in ${quoted(name)}`,
     );
   return { name, min, max, options: withoutRepeats(options) };
 }
