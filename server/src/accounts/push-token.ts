@@ -1,8 +1,8 @@
 import type { Received } from '@bluehour/core/api/routes';
 import { eq, sql } from 'drizzle-orm';
-import type { Context } from '../context';
+import type { Caller, Context } from '../context';
 import { type Executor, inTransaction } from '../db/database';
-import { profiles } from '../db/schema';
+import { profiles, sessions } from '../db/schema';
 
 export async function forgetPushToken(db: Executor, token: string): Promise<void> {
   await db
@@ -14,7 +14,7 @@ export async function forgetPushToken(db: Executor, token: string): Promise<void
 /** A phone belongs to whoever signed in on it last. */
 export function storePushToken(
   { db }: Context,
-  profileId: string,
+  caller: Caller,
   { token, platform }: Received<'PUT /me/push-token', 'body'>,
 ): Promise<void> {
   return inTransaction(db, async (tx) => {
@@ -23,6 +23,10 @@ export function storePushToken(
     await tx
       .update(profiles)
       .set({ pushToken: token, pushPlatform: platform })
-      .where(eq(profiles.id, profileId));
+      .where(eq(profiles.id, caller.id));
+    await tx
+      .update(sessions)
+      .set({ pushToken: token })
+      .where(eq(sessions.tokenHash, caller.tokenHash));
   });
 }

@@ -42,6 +42,6 @@ export function accountRoutes(
     'POST /me/email/verify': ({ caller, body, request }) =>
       changeEmail(context, caller.id, withIp(body, request)),
     'POST /me/avatar': ({ caller, body }) => replaceAvatar(context, caller.id, body),
-    'PUT /me/push-token': ({ caller, body }) => storePushToken(context, caller.id, body),
+    'PUT /me/push-token': ({ caller, body }) => storePushToken(context, caller, body),
   };
 }

@@ -1,6 +1,6 @@
 import type { SignedIn } from '@bluehour/core/api/accounts';
 import { DAY_MS, HOUR_MS } from '@bluehour/core/wall-time';
-import { eq, lt } from 'drizzle-orm';
+import { and, eq, lt, ne, notExists } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
 import { type Executor, inTransaction } from '../db/database';
 import { gathered } from '../db/gathered';
@@ -57,12 +57,23 @@ export async function endSession(db: Executor, tokenHash: string): Promise<void>
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
 
+/** Signing out of the bar's tablet must not silence the bartender's own phone. */
 export function signOut({ db }: Context, caller: Caller): Promise<void> {
   return inTransaction(db, async (tx) => {
+    const otherDeviceWithToken = tx
+      .select()
+      .from(sessions)
+      .where(
+        and(
+          eq(sessions.profileId, caller.id),
+          eq(sessions.pushToken, profiles.pushToken),
+          ne(sessions.tokenHash, caller.tokenHash),
+        ),
+      );
     await tx
       .update(profiles)
       .set({ pushToken: null, pushPlatform: null })
-      .where(eq(profiles.id, caller.id));
+      .where(and(eq(profiles.id, caller.id), notExists(otherDeviceWithToken)));
     await endSession(tx, caller.tokenHash);
   });
 }

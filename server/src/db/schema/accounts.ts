@@ -67,7 +67,13 @@ export const favourites = pgTable(
 
 export const sessions = pgTable(
   'sessions',
-  { tokenHash: text().primaryKey(), profileId: ownerId(), lastUsedAt: instantNow() },
+  {
+    tokenHash: text().primaryKey(),
+    profileId: ownerId(),
+    /** The push token that this device registered. */
+    pushToken: text(),
+    lastUsedAt: instantNow(),
+  },
   (t) => [index('sessions_by_profile').on(t.profileId)],
 );
 
