@@ -55,6 +55,13 @@ test('staff hear of new orders and requests, and the guest of the answer', async
   await expect.poll(() => pushedTo(phone)).toEqual(['Booking confirmed']);
 });
 
+test("an order that has been accepted stops counting on a colleague's bell", async () => {
+  const colleague = await stack.staff(door.bar);
+  const [accepted] = [await placeOrder(), await placeOrder()];
+  await markOrder(staff, accepted, 'accepted');
+  expect((await bodyOf(colleague.get('/notices'))).unread).toBe(1);
+});
+
 test('a refused payment tells staff nothing', async () => {
   await guest.post('/orders', door.bar.order(undefined, { tipMinor: 9000 }));
   expect(await staff.list('/notices')).toEqual([]);
@@ -110,6 +117,12 @@ describe('with a dead gateway', () => {
 });
 
 describe('a push token', () => {
+  test('outlives a sign-out on another device', async () => {
+    const tablet = await stack.signIn(guest.email);
+    await bodyOf(tablet.post('/auth/sign-out'));
+    expect(await tokenOf(guest)).toBe(phone);
+  });
+
   test('belongs to whoever registered it last', async () => {
     await registerPhone(staff, 'ios', phone);
     expect([await tokenOf(guest), await tokenOf(staff)]).toEqual([null, phone]);

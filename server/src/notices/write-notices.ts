@@ -1,5 +1,5 @@
 import type { NoticeKind } from '@bluehour/core/api/notices';
-import { eq, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, sql, type SQLWrapper } from 'drizzle-orm';
 import type { Executor } from '../db/database';
 import { notices, profiles } from '../db/schema';
 
@@ -12,6 +12,10 @@ export interface NewNotice {
   title: string | SQLWrapper;
   body: string | SQLWrapper;
   createdAt: Date | SQLWrapper;
+}
+
+function worksAt(venueId: string | SQLWrapper): SQL {
+  return sql`${profiles.role} = 'staff' and ${profiles.staffVenueId} = ${venueId}`;
 }
 
 function insertFor(tx: Executor, readers: SQL, notice: NewNotice) {
@@ -49,9 +53,24 @@ export async function notifyGuest(
 
 /** Await it, or make it part of a larger statement. */
 export function notifyStaff(tx: Executor, venueId: string | SQLWrapper, notice: NewNotice) {
-  return insertFor(
-    tx,
-    sql`${profiles.role} = 'staff' and ${profiles.staffVenueId} = ${venueId}`,
-    notice,
-  );
+  return insertFor(tx, worksAt(venueId), notice);
+}
+
+/** Once someone has dealt with it, a notice stops counting on every colleague's bell. */
+export async function markHandledByStaff(
+  tx: Executor,
+  venueId: string,
+  { subjectId, createdAt }: { subjectId: string; createdAt: Date },
+): Promise<void> {
+  const staff = tx.select({ id: profiles.id }).from(profiles).where(worksAt(venueId));
+  await tx
+    .update(notices)
+    .set({ read: true })
+    .where(
+      and(
+        inArray(notices.profileId, staff),
+        eq(notices.createdAt, createdAt),
+        eq(notices.subjectId, subjectId),
+      ),
+    );
 }

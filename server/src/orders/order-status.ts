@@ -5,7 +5,7 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import type { Executor } from '../db/database';
 import { orderEvents, orders } from '../db/schema';
-import { notifyGuest, notifyStaff } from '../notices/write-notices';
+import { markHandledByStaff, notifyGuest, notifyStaff } from '../notices/write-notices';
 import { Refusal } from '../refusal';
 import { type Actor, changeOrder, type OrderRow } from './change-order';
 import { refundToWallet } from './refunds';
@@ -37,6 +37,12 @@ async function recordStatus(
     .insert(orderEvents)
     .values({ orderId: order.id, status, actorRole: actor.role, actorId: actor.id, createdAt: at })
     .onConflictDoNothing();
+  if (order.status === 'placed') {
+    await markHandledByStaff(tx, order.venueId, {
+      subjectId: order.id,
+      createdAt: order.createdAt,
+    });
+  }
   await notifyGuest(tx, order.profileId, {
     kind: 'order',
     subjectId: order.id,
