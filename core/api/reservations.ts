@@ -24,7 +24,7 @@ const reservation = wish.extend({
   /** Why the venue declined or cancelled it. */
   statusReason: z.string().nullable(),
   /** A new time or larger party that staff have yet to answer. The booking stands meanwhile. */
-  change: wish.nullable(),
+  change: wish.extend({ night }).nullable(),
   /** Why the latest change was not made. */
   changeRefusal: z.string().nullable(),
   /** When the request, or its change, lapses unanswered. */

@@ -8,6 +8,7 @@ import { pageByTime, type PageStart, pageStartOf } from '../db/paging';
 import { type Placeholders, prepared } from '../db/prepared';
 import { profiles, reservationIsLive, reservations, venues } from '../db/schema';
 import { found } from '../refusal';
+import { nightOf, scheduleColumns } from '../venues/schedule';
 import { inVenueTime } from '../venues/zone-time';
 import { answerBy } from './answer-deadline';
 import { changeOf } from './seats';
@@ -25,7 +26,7 @@ export function selectBookings(db: Executor) {
       venueName: venues.name,
       venueAddress: venues.addressText,
       venueCoverKey: venues.coverKey,
-      timeZone: venues.timeZone,
+      ...scheduleColumns,
       stayMinutes: venues.stayMinutes,
       guestName: profiles.displayName,
       guestPhone: profiles.phone,
@@ -64,7 +65,11 @@ export function presentToGuest(booking: Booking): Reservation {
     ...{ id, venueId, venueName, venueAddress, venueCoverKey },
     ...{ night, partySize, note, status, statusReason, changeRefusal },
     startsAt: local(booking.startsAt),
-    change: change && { ...change, startsAt: local(change.startsAt) },
+    change: change && {
+      ...change,
+      startsAt: local(change.startsAt),
+      night: nightOf(booking, change.startsAt.getTime()),
+    },
     answerBy: booking.answerBy && local(booking.answerBy),
     checkInCode: status === 'confirmed' ? booking.checkInCode : null,
     arrivedAt: booking.arrivedAt && local(booking.arrivedAt),

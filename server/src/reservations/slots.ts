@@ -1,5 +1,6 @@
 import { BOOKING_RULES } from '@bluehour/core/limits';
-import { DAY_MS, MINUTE_MS } from '@bluehour/core/wall-time';
+import { addHours } from 'date-fns/addHours';
+import { addMinutes } from 'date-fns/addMinutes';
 import { nightOf, rangesOfNight, type Schedule } from '../venues/schedule';
 
 const { slotMinutes, leadMinutes, horizonDays } = BOOKING_RULES;
@@ -7,18 +8,20 @@ const { slotMinutes, leadMinutes, horizonDays } = BOOKING_RULES;
 function gridOfNight(schedule: Schedule, night: string): number[] {
   const starts = new Set<number>();
   for (const { opensAt, closesAt } of rangesOfNight(schedule, night)) {
-    for (let start = opensAt; start < closesAt; start += slotMinutes * MINUTE_MS) starts.add(start);
+    for (let start = opensAt; start < closesAt; start = addMinutes(start, slotMinutes).getTime())
+      starts.add(start);
   }
   // Where one night's hours run into the next's, each time still belongs to a single night.
   return [...starts].filter((start) => nightOf(schedule, start) === night).sort((a, b) => a - b);
 }
 
 export function horizonOf(now: Date): number {
-  return now.getTime() + horizonDays * DAY_MS;
+  // In hours, since adding days would follow this machine's clock changes.
+  return addHours(now, horizonDays * 24).getTime();
 }
 
 function timingProblem(startMs: number, now: Date): string | null {
-  if (startMs < now.getTime() + leadMinutes * MINUTE_MS)
+  if (startMs < addMinutes(now, leadMinutes).getTime())
     return `Book at least ${leadMinutes} minutes ahead`;
   if (startMs > horizonOf(now)) return `Book at most ${horizonDays} days ahead`;
   return null;
