@@ -113,7 +113,7 @@ export const serverSettings = databaseSettings
     PORT: wholeNumber(0).max(65_535, 'must be at most 65535').default(4000),
     HOST: z.string().optional(),
     TRUST_PROXY: wholeNumber(0).default(0),
-    REQUESTS_PER_MINUTE: wholeNumber(1).default(600),
+    REQUESTS_PER_MINUTE: wholeNumber(1).default(1200),
     DATABASE_POOL_SIZE: wholeNumber(1).default(10),
     LOG_LEVEL: z
       .enum(

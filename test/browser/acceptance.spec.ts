@@ -1,5 +1,6 @@
 import { uniqueEmail } from '../support/people';
 import { expect, test } from './support/fixtures';
+import { inspectAt } from './support/inspect';
 import { atTheBar, beforeTheEvening, openReserveForm, withoutSockets } from './support/scenes';
 import {
   button,
@@ -161,7 +162,7 @@ test('check 8: a low balance disables Pay and offers Top up', async ({ stack, op
   await expect(field(page, 'Amount in EUR')).toHaveValue('5.00');
   stack.standIns.cards.webhooks.hold();
   await payByCard(page, 'Succeeds');
-  await expect(text(page, 'A top-up of €5.00 is pending')).toBeVisible();
+  await inspectAt(text(page, 'A top-up of €5.00 is pending'), 'checkout, top-up pending');
   await stack.standIns.cards.webhooks.release('oldest-first');
   await expect(button(page, 'Pay €12.00')).toBeEnabled();
 });

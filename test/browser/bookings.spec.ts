@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { inspectAt } from './support/inspect';
 import { beforeTheEvening, friday, openReserveForm } from './support/scenes';
 import { button, dialog, field, group, radio, tab, text } from './support/steps';
 
@@ -167,6 +168,7 @@ test("staff work through the night's book", async ({ stack, openApp }) => {
   await page.getByRole('searchbox').fill('absent');
   await expect(present).toHaveCount(0);
   await button(page, 'No-show').click();
+  await inspectAt(dialog(page), 'staff door, no-show');
   await button(page, 'Yes, no-show').click();
 
   await button(page, 'Clear search').click();

@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { inspectAt } from './support/inspect';
 import { atTheBar, beforeTheEvening, withoutSockets } from './support/scenes';
 import {
   button,
@@ -98,6 +99,16 @@ test('two tabs of one browser share a cart, so it is paid once', async ({
   await button(second, 'Pay €12.00').click();
   await expect(text(page, 'Your cart is empty')).toBeVisible();
   expect(await guest.balance()).toBe(1800);
+});
+
+test('the cart cannot be edited while its payment is on the way', async ({ stack, openApp }) => {
+  const { venue, guest } = await atTheBar(stack);
+  const page = await openApp(guest);
+  await fillCart(page, venue.tables.t4);
+  await page.route('**/orders', () => {});
+  await button(page, 'Pay €12.00').click();
+  await inspectAt(text(page, 'Sending your order'), 'checkout, sending');
+  await expect(button(page, 'Remove one Negroni')).toHaveCount(0);
 });
 
 test('a changed menu marks its lines and keeps the rest', async ({ stack, openApp }) => {
