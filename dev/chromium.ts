@@ -12,10 +12,11 @@ const NO_CALLS_HOME = [
 ];
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidates = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
-    : PATH.split(delimiter).flatMap((folder) => NAMES.map((name) => join(folder, name)));
+  const named = process.env.CHROMIUM_PATH;
+  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const candidates = named
+    ? [named]
+    : folders.flatMap((folder) => NAMES.map((name) => join(folder, name)));
   const found = candidates.find((path) => existsSync(path));
   if (!found) throw new SetupError('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
   return found;

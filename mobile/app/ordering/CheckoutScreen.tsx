@@ -6,7 +6,7 @@ import { useVisit } from '@/hooks/cart';
 import { useBalance } from '@/hooks/wallet';
 import type { RootScreenProps } from '@/types/navigation';
 
-export function CheckoutScreen({ route, navigation }: RootScreenProps<'Checkout'>): ReactNode {
+export function CheckoutScreen({ route }: RootScreenProps<'Checkout'>): ReactNode {
   const { venueId, leftOut = [] } = route.params;
   const visit = useVisit(venueId);
   const balance = useBalance();
