@@ -32,3 +32,8 @@ test.each([
   ['¥1,200', 1200, JPY],
   ['KWD\u00a01.200', 1200, KWD],
 ])('shows %s', (text, minor, currency) => expect(formatMoney(minor, currency)).toBe(text));
+
+test("minor units are the card processor's, even where people use none", () => {
+  const digitsOf = (code) => describeCurrency(code).digits;
+  expect(['HUF', 'IDR', 'ISK', 'JPY', 'IQD'].map(digitsOf)).toEqual([2, 2, 2, 0, 3]);
+});

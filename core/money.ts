@@ -5,6 +5,11 @@ export interface Currency {
   digits: number;
 }
 
+// As the card processor counts them. Intl gives the digits in everyday use instead, which for the
+// forint or rupiah are none: a card would be charged a hundredth of what the wallet gained.
+const NO_DIGITS = 'BIF CLP DJF GNF JPY KMF KRW MGA PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DIGITS = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
 /** Runs on the server, which hands the result to the app: phones differ in their Intl data. */
 export function describeCurrency(code: string): Currency {
   const format = new Intl.NumberFormat('en', {
@@ -13,7 +18,8 @@ export function describeCurrency(code: string): Currency {
     currencyDisplay: 'narrowSymbol',
   });
   const symbol = format.formatToParts(0).find((part) => part.type === 'currency')?.value ?? code;
-  return { code, symbol, digits: format.resolvedOptions().maximumFractionDigits ?? 2 };
+  const digits = NO_DIGITS.includes(code) ? 0 : THREE_DIGITS.includes(code) ? 3 : 2;
+  return { code, symbol, digits };
 }
 
 export function toMinor(wholeUnits: number, currency: Currency): number {

@@ -29,7 +29,7 @@ function withoutUnit(heading: string): string {
   return Intl.supportedValuesOf('currency').includes(code.toUpperCase()) ? name : bare;
 }
 
-export function fieldsOf<Field extends string>(columns: Columns<Field>): Field[] {
+function fieldsOf<Field extends string>(columns: Columns<Field>): Field[] {
   return Object.keys(columns) as Field[];
 }
 

@@ -14,7 +14,9 @@ export async function saveSheet(
   currency: Currency,
   { semicolons }: SaveOptions,
 ): Promise<void> {
-  const [separator, decimalMark] = semicolons ? [';', ','] : [',', '.'];
+  const separator = semicolons ? ';' : ',';
+  // With three decimals, "1,250" would come back as ambiguous.
+  const decimalMark = semicolons && currency.digits < 3 ? ',' : '.';
   const toText = (cell: SavedCell): string =>
     typeof cell === 'object'
       ? toDecimalText(cell.amountMinor, currency).replace('.', decimalMark)
