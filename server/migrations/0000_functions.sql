@@ -8,10 +8,10 @@ CREATE EXTENSION IF NOT EXISTS unaccent WITH SCHEMA public;
 
 -- Names are schema-qualified throughout, because a dump is restored with an empty search path.
 
--- Text as search sees it: no case, no accents, no apostrophes.
+-- Text as search sees it: no case, no accents, no apostrophes or full stops.
 CREATE FUNCTION public.search_text(text) RETURNS text
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE AS $$
-  SELECT translate(lower(public.unaccent('public.unaccent'::regdictionary, normalize($1))), '-''’`´', ' ')
+  SELECT translate(lower(public.unaccent('public.unaccent'::regdictionary, normalize($1))), '-.''’`´', ' ')
 $$;
 --> statement-breakpoint
 

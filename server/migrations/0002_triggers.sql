@@ -161,3 +161,22 @@ REFERENCING OLD TABLE AS old_rows NEW TABLE AS new_rows FOR EACH STATEMENT EXECU
 --> statement-breakpoint
 CREATE TRIGGER count_words_on_delete AFTER DELETE ON public.venues
 REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION public.count_venue_words();
+--> statement-breakpoint
+
+-- TRUNCATE fires none of the triggers above, so it deletes the rows first.
+CREATE FUNCTION public.delete_all_rows() RETURNS trigger
+LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format('DELETE FROM public.%I', TG_TABLE_NAME);
+  RETURN NULL;
+END
+$$;
+--> statement-breakpoint
+CREATE TRIGGER guard_truncate BEFORE TRUNCATE ON public.wallet_transactions
+FOR EACH STATEMENT EXECUTE FUNCTION public.delete_all_rows();
+--> statement-breakpoint
+CREATE TRIGGER guard_truncate BEFORE TRUNCATE ON public.menu_items
+FOR EACH STATEMENT EXECUTE FUNCTION public.delete_all_rows();
+--> statement-breakpoint
+CREATE TRIGGER guard_truncate BEFORE TRUNCATE ON public.venues
+FOR EACH STATEMENT EXECUTE FUNCTION public.delete_all_rows();

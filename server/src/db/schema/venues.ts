@@ -113,6 +113,7 @@ export const tables = pgTable(
   (t) => [
     check('tables_label_length', hasLength(t.label, 1, 40)),
     check('tables_qr_code_length', hasLength(t.qrCode, 1, 200)),
+    check('tables_qr_code_has_no_outer_spaces', sql`${t.qrCode} = btrim(${t.qrCode})`),
     uniqueIndex('tables_one_per_code').on(sql`upper(${t.qrCode})`),
     index('tables_by_venue').on(t.venueId),
   ],
