@@ -84,6 +84,21 @@ describe('a search that finds nothing', () => {
     expect(await namesAt('/venues?q=lounge+herron+xyzzy')).toEqual(['Heron Tavern']);
   });
 
+  test('is not respelt into the middle of a word, or to a much longer one', async () => {
+    for (const name of ['Feierabend', 'Ben', 'Underdog', 'Bier & Bierli', 'P.11'])
+      await stack.venue({ name });
+    expect(await namesAt('/venues?q=benn')).toEqual(['Ben']);
+    expect(await namesAt('/venues?q=Bier+und+Bierli')).toEqual(['Bier & Bierli']);
+    expect(await namesAt('/venues?q=P11')).toEqual(['P.11']);
+  });
+
+  test('only because its venue is closed is left as typed', async () => {
+    await stack.venue({ name: 'Badger Cellar', opening_hours: { mon: ['18:00', '22:00'] } });
+    await stack.venue({ name: 'Badger Attic' });
+    await stack.venue({ name: 'Mole Cellar' });
+    expect(await namesAt('/venues?q=badger+cellar&openNow=true')).toEqual([]);
+  });
+
   test('is never respelt to a name that has gone', async () => {
     await stack.venue({ name: 'Marigolds' });
     await stack.sql(
