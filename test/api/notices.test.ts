@@ -117,6 +117,13 @@ describe('with a dead gateway', () => {
 });
 
 describe('a push token', () => {
+  test('goes at sign-out even if an earlier session on that phone was never ended', async () => {
+    const reinstalled = await stack.signIn(guest.email);
+    await registerPhone(reinstalled, 'ios', phone);
+    await bodyOf(reinstalled.post('/auth/sign-out'));
+    expect(await tokenOf(guest)).toBeNull();
+  });
+
   test('outlives a sign-out on another device', async () => {
     const tablet = await stack.signIn(guest.email);
     await bodyOf(tablet.post('/auth/sign-out'));

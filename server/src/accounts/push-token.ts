@@ -24,6 +24,8 @@ export function storePushToken(
       .update(profiles)
       .set({ pushToken: token, pushPlatform: platform })
       .where(eq(profiles.id, caller.id));
+    // An earlier session on the same phone must not keep the token alive after this one signs out.
+    await tx.update(sessions).set({ pushToken: null }).where(eq(sessions.profileId, caller.id));
     await tx
       .update(sessions)
       .set({ pushToken: token })
