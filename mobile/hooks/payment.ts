@@ -6,6 +6,7 @@ import { useToast } from '@/contexts/toasts';
 import { failedWith } from '@/services/api';
 import { buzzForSuccess } from '@/services/haptics';
 import { lookUpPayment, type Paid, payForCart } from '@/services/pay-for-cart';
+import type { RootStackParams } from '@/types/navigation';
 import type { Visit } from '@/types/visit';
 import { useFromVisits } from './cart';
 import { useAppNavigation } from './navigation';
@@ -36,7 +37,10 @@ function useShowPaid(): (paid: Paid) => void {
     refresh();
     buzzForSuccess();
     const tracking = { orderId: order.id };
-    const atCart = navigation.getState()?.routes.at(-1)?.name === 'Checkout';
+    const top = navigation.getState()?.routes.at(-1);
+    const atCart =
+      top?.name === 'Checkout' &&
+      (top.params as RootStackParams['Checkout']).venueId === order.venueId;
     // Back to an earlier round's tracking if there is one, so that rounds do not pile up.
     if (atCart) navigation.dispatch(StackActions.popTo('Order', tracking));
     if (atCart && !earlier) return;

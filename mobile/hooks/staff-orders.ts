@@ -11,6 +11,7 @@ import {
 } from '@tanstack/react-query';
 import { LIVE_POLL_MS, SLOW_POLL_MS } from '@/constants/timings';
 import { type Session, useSession } from '@/contexts/session';
+import { useToast } from '@/contexts/toasts';
 import { failedWith } from '@/services/api';
 import { sendOnce } from '@/services/send-once';
 import { type PagedQuery, usePagedQuery, useRefresh } from './queries';
@@ -103,6 +104,7 @@ export function useRefundLine(
   line: OrderLine,
 ): QueueMutation<Omit<LineRefund, 'orderLineId'>> {
   const { call, profileAtSignIn } = useSession();
+  const showToast = useToast();
   return useQueueMutation((refund) => {
     const body = { ...refund, orderLineId: line.id };
     return sendOnce(profileAtSignIn.id, 'refund', {
@@ -112,6 +114,11 @@ export function useRefundLine(
           (error: unknown) => {
             // An earlier try, with another reason or quantity, went through after all.
             if (!failedWith(error, 'key_reused')) throw error;
+            showToast({
+              tone: 'amber',
+              title: 'Your earlier refund went through',
+              body: 'Nothing more was refunded. Check the receipt.',
+            });
             return call('GET /staff/orders/:id', { params: { id } });
           },
         ),

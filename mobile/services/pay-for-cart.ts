@@ -21,13 +21,14 @@ export interface Paid {
 
 /** Takes what the order holds out of the cart. Anything added since stays. */
 function settle({ visits }: Payer, order: Order, earlier: boolean): Paid {
-  const lines = order.lines.reduce(withLineTaken, visits.read()[order.venueId]?.lines ?? []);
+  const visit = visits.read()[order.venueId];
+  const lines = order.lines.reduce(withLineTaken, visit?.lines ?? []);
   visits.update(order.venueId, {
     lines,
-    note: '',
+    note: visit?.note.trim() === order.note ? '' : (visit?.note ?? ''),
     tipPercent: 0,
     payment: null,
-    confirmedAt: Date.parse(order.createdAt),
+    confirmedAt: Math.max(visit?.confirmedAt ?? 0, Date.parse(order.createdAt)),
   });
   return { order, earlier: earlier || lines.length > 0 };
 }

@@ -57,7 +57,18 @@ export async function openVisitStore(profileId: string): Promise<VisitStore> {
       // Another night's tip and note could go through unnoticed.
       const extras =
         now - scannedAt < TABLE_REMEMBERED_MS ? { note, tipPercent } : { note: '', tipPercent: 0 };
-      put({ ...seat, ...extras, lines, payment, tableCode, scannedAt: now, confirmedAt: now });
+      // The key stays, but a fresh scan need not hear again that an old payment was not found.
+      const kept =
+        payment?.outcome === 'not_found' ? { ...payment, outcome: 'refused' as const } : payment;
+      put({
+        ...seat,
+        ...extras,
+        lines,
+        payment: kept,
+        tableCode,
+        scannedAt: now,
+        confirmedAt: now,
+      });
     },
     update(venueId, change) {
       const visit = visits[venueId];
