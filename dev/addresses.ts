@@ -21,7 +21,7 @@ const USAGE = 'Usage: npm run dev [-- --lan [ADDRESS]]';
 const WIFI_NAME = /^(wl|wi-?fi|en0)/i;
 const VIRTUAL_NAME = /^(docker|br-|bridge|veth|virbr|vmnet|vbox|u?tun|tailscale|wg)/i;
 
-export function findWifiAddress(interfaces = networkInterfaces()): string {
+function findWifiAddress(interfaces = networkInterfaces()): string {
   const candidates = Object.entries(interfaces)
     .filter(([name]) => !VIRTUAL_NAME.test(name))
     .flatMap(([name, entries = []]) => entries.map((entry) => ({ name, ...entry })))

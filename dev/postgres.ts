@@ -10,7 +10,7 @@ export class SetupError extends Error {
 }
 
 /** From the environment or `.env`. Tests and benchmarks use its server, but databases of their own. */
-export function devDatabaseUrl(): string {
+function devDatabaseUrl(): string {
   if (existsSync('.env')) process.loadEnvFile();
   return process.env.DATABASE_URL || DEFAULT_URL;
 }

@@ -1,6 +1,7 @@
+import { friday } from '../support/times';
 import { expect, test } from './support/fixtures';
 import { inspectAt } from './support/inspect';
-import { beforeTheEvening, friday, openReserveForm } from './support/scenes';
+import { beforeTheEvening, openReserveForm } from './support/scenes';
 import { button, dialog, field, group, radio, tab, text } from './support/steps';
 
 async function openBookings(openApp, person, options?) {

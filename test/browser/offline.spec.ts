@@ -1,6 +1,7 @@
+import { friday } from '../support/times';
 import { uniqueEmail } from '../support/people';
 import { expect, test } from './support/fixtures';
-import { atTheBar, beforeTheEvening, friday } from './support/scenes';
+import { atTheBar, beforeTheEvening } from './support/scenes';
 import {
   button,
   fillCart,

@@ -70,7 +70,7 @@ function labelled(
 }
 
 /** A bottle standing on the origin, at most 220 high. */
-export function bottle(random: Random): Art {
+function bottle(random: Random): Art {
   return labelled(
     random.pick(BUILDS),
     random.pick(GLASS_COLOURS),

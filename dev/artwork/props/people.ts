@@ -105,7 +105,7 @@ export interface Figure {
   shade: number;
 }
 
-export const SKIN_TONES = ['#F0B890', '#CF8C5E', '#9A5C38', '#74422A'] as const;
+const SKIN_TONES = ['#F0B890', '#CF8C5E', '#9A5C38', '#74422A'] as const;
 const DRESS_COLOURS = ['#E8452F', '#F7B02F', '#F0708A', '#B8409A'];
 const JACKET_COLOURS = ['#1F8A80', '#8E2A3C', '#F2E4CA', '#B8683A'];
 
@@ -170,7 +170,7 @@ function body(
   ];
 }
 
-export function person(figure: Figure, { shadow, light }: Mood): Art {
+function person(figure: Figure, { shadow, light }: Mood): Art {
   const [handX, handY] = ARMS[figure.arms][1];
   return [
     // The same figure, nudged and in the light's colour, leaves a rim of light along its edge.
@@ -185,7 +185,7 @@ export function person(figure: Figure, { shadow, light }: Mood): Art {
   ];
 }
 
-export function heldDrink(name: DrinkName): Art {
+function heldDrink(name: DrinkName): Art {
   return place(
     0,
     16,

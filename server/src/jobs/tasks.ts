@@ -4,7 +4,7 @@ import { pruneSessions } from '../accounts/sessions';
 import type { ServerContext } from '../context';
 import type { QueuedJobs } from '../db/job-queue';
 import { discardAvatar } from '../media/avatars';
-import { pruneTableCodeMisses } from '../menus/find-table';
+import { pruneTableCodeMisses } from '../menus/table-code-misses';
 import { pruneNotices } from '../notices/inbox';
 import { sendBookingMail } from '../reservations/booking-mail';
 import { declineUnanswered } from '../reservations/decline-unanswered';

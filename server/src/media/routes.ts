@@ -5,13 +5,12 @@ import { found } from '../refusal';
 import { isAvatarKey, isMediaKey, objectNameOf } from './object-names';
 
 export function mediaRoutes({ media }: ServerContext): Handlers<typeof mediaEndpoints> {
-  // A picture that was stored before a width was added does not have that width.
-  const read = async (key: string, width?: number): Promise<Buffer | null> =>
-    (await media.read(objectNameOf(key, width))) ?? media.read(objectNameOf(key));
-
   return {
     'GET /media/:key': async ({ params: { key }, query, response }) => {
-      const bytes = found(isMediaKey(key) ? await read(key, query.w) : null, 'Image');
+      const bytes = found(
+        isMediaKey(key) ? await media.read(objectNameOf(key, query.w)) : null,
+        'Image',
+      );
       // No shared cache may keep a face after its account is deleted.
       const [audience, type] = isAvatarKey(key)
         ? ['private', 'image/jpeg']

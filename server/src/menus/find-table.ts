@@ -1,25 +1,15 @@
 import type { MenuItem, Ordering, Seat } from '@bluehour/core/api/menus';
 import { readTableQr } from '@bluehour/core/table-code';
-import { MINUTE_MS } from '@bluehour/core/wall-time';
-import { and, eq, gt, lt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, lt, sql } from 'drizzle-orm';
 import type { Context } from '../context';
 import { gathered } from '../db/gathered';
 import { jsonRows } from '../db/json-rows';
 import { arrayOf } from '../db/prepared';
-import {
-  menuCategories,
-  menuItems,
-  menuStates,
-  tableCodeMisses,
-  tables,
-  venues,
-} from '../db/schema';
-import { Refusal, tooOften } from '../refusal';
+import { menuCategories, menuItems, menuStates, tables, venues } from '../db/schema';
+import { Refusal } from '../refusal';
 import { createTurns } from '../turns';
 import { type Schedule, scheduleColumns } from '../venues/schedule';
-
-const MAX_MISSES = 20;
-const MISS_WINDOW_MS = 10 * MINUTE_MS;
+import { countMisses, MAX_MISSES, missWindowStart, recordMiss } from './table-code-misses';
 
 export type ItemOnSale = Pick<
   MenuItem,
@@ -31,10 +21,6 @@ export interface FoundTable extends Seat {
   ordering: Ordering | null;
   /** Those of the wanted items that this venue sells right now. */
   itemsOnSale: ItemOnSale[];
-}
-
-function missesBy(profileId: string | SQL, since: Date | SQL): SQL | undefined {
-  return and(eq(tableCodeMisses.profileId, profileId), gt(tableCodeMisses.createdAt, since));
 }
 
 // A scan has several parts, so it is looked up by their JSON text.
@@ -71,10 +57,7 @@ const selectTable = gathered(
       .where(
         and(
           sql`${tables.active} and ${venues.active}`,
-          lt(
-            db.$count(tableCodeMisses, missesBy(sql`scan."profileId"`, sql`scan.since`)),
-            MAX_MISSES,
-          ),
+          lt(countMisses(db, sql`scan."profileId"`, sql`scan.since`), MAX_MISSES),
         ),
       ),
   (found) => found.scanText,
@@ -94,29 +77,19 @@ export function findTable(
 }
 
 async function findOrCountMiss(
-  { db, now }: Context,
+  context: Context,
   profileId: string,
   qrText: string,
   itemIds: string[],
 ): Promise<FoundTable> {
   const code = readTableQr(qrText);
   if (code) {
-    const since = new Date(now().getTime() - MISS_WINDOW_MS);
+    const since = missWindowStart(context.now());
     // Half of a surrogate pair is not JSON to PostgreSQL, and would fail other guests' scans too.
     const scan = { code: Buffer.from(code.trim()).toString(), itemIds, profileId, since };
-    const table = await selectTable(db, JSON.stringify(scan));
+    const table = await selectTable(context.db, JSON.stringify(scan));
     if (table) return table;
-
-    if ((await db.$count(tableCodeMisses, missesBy(profileId, since))) >= MAX_MISSES) {
-      throw tooOften('unknown table codes', MISS_WINDOW_MS);
-    }
-    await db.insert(tableCodeMisses).values({ profileId, createdAt: now() });
+    await recordMiss(context, profileId);
   }
   throw new Refusal('not_found', 'Code not recognised');
-}
-
-export async function pruneTableCodeMisses({ db, now }: Context): Promise<void> {
-  await db
-    .delete(tableCodeMisses)
-    .where(lt(tableCodeMisses.createdAt, new Date(now().getTime() - MISS_WINDOW_MS)));
 }

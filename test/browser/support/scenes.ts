@@ -1,9 +1,7 @@
 import { bodyOf } from '../../support/client';
+import { friday } from '../../support/times';
 import { everyDay } from '../../support/venues';
 import { button, radio } from './steps';
-
-export const FRIDAY_NOON = '2027-01-15T12:00:00+01:00';
-export const friday = (clock) => `2027-01-15T${clock}:00+01:00`;
 
 /** A venue that never closes, with a guest and a member of staff. */
 export async function atTheBar(stack, { balance = 3000, ...columns } = {}) {
@@ -16,7 +14,7 @@ export async function atTheBar(stack, { balance = 3000, ...columns } = {}) {
 
 /** The same on a Friday at noon, at a venue in Vienna that is open 18:00-02:00. */
 export async function beforeTheEvening(stack, columns = {}) {
-  stack.clock.set(FRIDAY_NOON);
+  stack.clock.set(friday('12:00'));
   const scene = await atTheBar(stack, { opening_hours: everyDay('18:00', '02:00'), ...columns });
   const request = (more?, guest = scene.guest) =>
     bodyOf(guest.reserve(scene.venue, friday('20:00'), more));

@@ -8,7 +8,7 @@ const RETRY_GAPS_MS = [150, 450];
 const errorSchema = z.object({ error: z.object({ code: z.string().regex(/^[A-Z]+_\d+$/) }) });
 
 /** Holds no text from the reply, since that can quote the request. */
-export class HyperswitchError extends Error {
+class HyperswitchError extends Error {
   constructor(
     /** Null when no answer came. */
     readonly status: number | null,
