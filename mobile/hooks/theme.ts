@@ -1,8 +1,10 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
 import { type ColorName, type Palette, PALETTES, type ToneName } from '@/constants/palette';
+import { ThemeContext } from '@/contexts/theme';
 
 export function useThemeName(): keyof typeof PALETTES {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return use(ThemeContext);
 }
 
 export function usePalette(): Palette {

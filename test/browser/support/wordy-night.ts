@@ -2,7 +2,7 @@ import { storePicture } from '@bluehour/server/media/store-picture';
 import { bodyOf } from '../../support/client';
 import { plainImage } from '../../support/images';
 import { everyDay, lineOf } from '../../support/venues';
-import { friday } from './scenes';
+import { friday } from '../../support/times';
 
 const LONG_VENUE = 'The Grand Metropolitan Kaffeehausgesellschaft & Rooftop Lounge';
 export const LONG_ITEM = 'Passion fruit spritz with Wachau apricot and courtyard mint';
