@@ -163,20 +163,26 @@ CREATE TRIGGER count_words_on_delete AFTER DELETE ON public.venues
 REFERENCING OLD TABLE AS old_rows FOR EACH STATEMENT EXECUTE FUNCTION public.count_venue_words();
 --> statement-breakpoint
 
--- TRUNCATE fires none of the triggers above, so it deletes the rows first.
-CREATE FUNCTION public.delete_all_rows() RETURNS trigger
+-- TRUNCATE fires none of the triggers above.
+CREATE FUNCTION public.follow_truncate() RETURNS trigger
 LANGUAGE plpgsql AS $$
 BEGIN
-  EXECUTE format('DELETE FROM public.%I', TG_TABLE_NAME);
+  IF TG_TABLE_NAME = 'menu_items' THEN
+    UPDATE public.menu_states SET version = gen_random_uuid();
+  ELSIF TG_TABLE_NAME = 'venues' THEN
+    DELETE FROM public.venue_words;
+  ELSIF EXISTS (SELECT FROM public.wallets WHERE balance_minor > 0) OR EXISTS (SELECT FROM public.orders) THEN
+    RAISE check_violation USING MESSAGE = 'The ledger cannot be emptied while balances or orders remain';
+  END IF;
   RETURN NULL;
 END
 $$;
 --> statement-breakpoint
-CREATE TRIGGER guard_truncate BEFORE TRUNCATE ON public.wallet_transactions
-FOR EACH STATEMENT EXECUTE FUNCTION public.delete_all_rows();
+CREATE TRIGGER follow_truncate AFTER TRUNCATE ON public.menu_items
+FOR EACH STATEMENT EXECUTE FUNCTION public.follow_truncate();
 --> statement-breakpoint
-CREATE TRIGGER guard_truncate BEFORE TRUNCATE ON public.menu_items
-FOR EACH STATEMENT EXECUTE FUNCTION public.delete_all_rows();
+CREATE TRIGGER follow_truncate AFTER TRUNCATE ON public.venues
+FOR EACH STATEMENT EXECUTE FUNCTION public.follow_truncate();
 --> statement-breakpoint
-CREATE TRIGGER guard_truncate BEFORE TRUNCATE ON public.venues
-FOR EACH STATEMENT EXECUTE FUNCTION public.delete_all_rows();
+CREATE TRIGGER follow_truncate AFTER TRUNCATE ON public.wallet_transactions
+FOR EACH STATEMENT EXECUTE FUNCTION public.follow_truncate();

@@ -15,5 +15,5 @@ test('TRUNCATE leaves no stale menu or search words, and cannot empty the ledger
   expect(await stack.sql('select from venue_words where uses > 0')).toEqual([]);
 
   await stack.guest({ balance: 2000 });
-  await expect(stack.sql('truncate profiles cascade')).rejects.toThrow('cannot be changed');
+  await expect(stack.sql('truncate wallet_transactions')).rejects.toThrow('cannot be emptied');
 });
