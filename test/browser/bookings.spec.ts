@@ -170,7 +170,7 @@ test("staff work through the night's book", async ({ stack, openApp }) => {
   await expect(present).toHaveCount(0);
   await button(page, 'No-show').click();
   await inspectAt(dialog(page), 'staff door, no-show');
-  await button(page, 'Yes, no-show').click();
+  await button(page, 'Yes, mark it').click();
 
   await button(page, 'Clear search').click();
   await button(page, 'Next night').click();

@@ -71,6 +71,7 @@ export function MenuTile({ item, layout, venueId, atTable, onOpen }: MenuTilePro
           <View>
             <Picture
               imageKey={item.imageKey}
+              quiet
               width={180}
               style={[styles.photo, !item.available && styles.washedOut]}
             />

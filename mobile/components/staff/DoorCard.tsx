@@ -161,7 +161,7 @@ export function DoorCard({ booking, position, isTonight, onTurnAway }: DoorCardP
           body={`${guestName} is told, and it cannot be undone.`}
           progress={answer}
           keep={{ label: 'Keep waiting', onPress: () => setAskingNoShow(false) }}
-          confirm={{ label: 'Yes, no-show', onPress: () => answer.mutate({ status: 'no_show' }) }}
+          confirm={{ label: 'Yes, mark it', onPress: () => answer.mutate({ status: 'no_show' }) }}
         />
       )}
     </Card>

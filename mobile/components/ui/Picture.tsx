@@ -17,6 +17,8 @@ interface PictureProps {
   icon?: IconName;
   /** Shows the whole image instead of filling the frame. */
   whole?: boolean;
+  /** Where there is no photo, stays grey rather than drawing the eye. */
+  quiet?: boolean;
   label?: string;
   style: StyleProp<ViewStyle>;
   children?: ReactNode;
@@ -30,6 +32,7 @@ export function Picture({
   width,
   icon = 'wine-outline',
   whole,
+  quiet,
   label = '',
   style,
   children,
@@ -40,10 +43,14 @@ export function Picture({
   const pixels = storedWidthFor(width * Math.min(PixelRatio.get(), MAX_DENSITY));
   return (
     <Column centered style={[styles.frame, !whole && { backgroundColor: colors.skeleton }, style]}>
-      {!imageKey && (
+      {!imageKey && !quiet && (
         <LinearGradient colors={[colors.dusk, colors.primary]} style={StyleSheet.absoluteFill} />
       )}
-      <Icon name={icon} size={Math.min(48, width / 2.2)} color={imageKey ? 'faint' : 'white'} />
+      <Icon
+        name={icon}
+        size={Math.min(48, width / 2.2)}
+        color={imageKey || quiet ? 'faint' : 'white'}
+      />
       {imageKey ? (
         <Image
           source={api.imageUrl(imageKey, pixels)}

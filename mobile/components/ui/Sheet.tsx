@@ -43,7 +43,8 @@ function Handle(): ReactNode {
 export function Sheet({ title, onClose, done, unsaved, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const safeWidth = useWindowDimensions().width - insets.left - insets.right;
+  const { width, height } = useWindowDimensions();
+  const safeWidth = width - insets.left - insets.right;
   const sideMargin = Math.max(0, (safeWidth - PHONE_WIDTH) / 2);
   const sheet = useRef<BottomSheet>(null);
   const [stage, setStage] = useState<'open' | 'asking' | 'dismissed'>('open');
@@ -77,7 +78,9 @@ export function Sheet({ title, onClose, done, unsaved, footer, children }: Sheet
         animatedIndex={openness}
         onClose={onClose}
         enablePanDownToClose={!unsaved}
-        topInset={insets.top + 24}
+        topInset={insets.top}
+        // Never the full height, a position that the library fails to restore after a rotation.
+        maxDynamicContentSize={height - insets.top - 24}
         keyboardBlurBehavior="restore"
         overDragResistanceFactor={0}
         backgroundComponent={Background}

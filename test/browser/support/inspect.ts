@@ -2,6 +2,8 @@ import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
 import { expect, PHONE, SMALL_PHONE } from './fixtures';
 
+const PAGE_COLOURS = { dark: 'rgb(9, 9, 11)', light: 'rgb(248, 250, 252)' };
+
 /** Runs in the page. Resolves once nothing but a spinner has moved for a few frames. */
 async function comeToRest() {
   const layout = () =>
@@ -16,7 +18,7 @@ async function comeToRest() {
   }
 }
 
-/** Runs in the page. Lists controls too small for a thumb, and whatever is cut off at the side. */
+/** Runs in the page. Lists controls too small for a thumb, and whatever is cut off. */
 function findLayoutFaults() {
   const CONTROLS = 'button, a, input, textarea, [role=radio], [role=checkbox], [role=tab]';
   const faults = [];
@@ -43,6 +45,11 @@ function findLayoutFaults() {
       faults.push(`Too small (${box.width} x ${box.height}): ${name}`);
     if (isCutOff(element, box)) faults.push(`Cut off: ${name}`);
   }
+  for (const part of document.querySelectorAll('[role=dialog] div')) {
+    const scrolls = getComputedStyle(part).overflowY === 'auto';
+    if (scrolls && part.getBoundingClientRect().bottom > innerHeight + 1)
+      faults.push('A sheet ends below the screen');
+  }
   return faults;
 }
 
@@ -64,11 +71,15 @@ async function findAxeViolations(page) {
 async function inspect(page, name, sizes = [SMALL_PHONE, PHONE]) {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
+    await expect(page.locator('#root > div').first()).toHaveCSS(
+      'background-color',
+      PAGE_COLOURS[colorScheme],
+    );
     for (const size of sizes) {
       await page.setViewportSize(size);
       await page.evaluate(comeToRest);
       const view = `${name}, ${colorScheme}, ${size.width}`;
-      expect.soft(await page.evaluate(findLayoutFaults), view).toEqual([]);
+      await expect.poll(() => page.evaluate(findLayoutFaults), { message: view }).toEqual([]);
       if (process.env.PHOTO_DIR)
         await page.screenshot({ path: join(process.env.PHOTO_DIR, `${view}.png`) });
     }
