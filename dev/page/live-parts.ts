@@ -1,3 +1,4 @@
+import { countOf } from '@bluehour/core/count-of';
 import type { Executor } from '@bluehour/server/db/database';
 import { orderIsOpen, orders, venues } from '@bluehour/server/db/schema/index';
 import { and, eq, inArray } from 'drizzle-orm';
@@ -57,6 +58,6 @@ export async function readLiveParts(db: Executor, { inbox, push }: StandIns): Pr
   return {
     mails: feed(mails, showMail, 'No mail yet. Tap “Email me a code” in the app.'),
     notices: feed(push.notices, showNotice, 'None yet. Place an order or answer a booking.'),
-    queue: html`<b>${open}</b> open ${open === 1 ? 'order' : 'orders'}`,
+    queue: html`<b>${countOf(open, 'open order')}</b>`,
   };
 }
