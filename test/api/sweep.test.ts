@@ -82,3 +82,10 @@ test('a processor that is down fails nothing', async () => {
   cards.down = true;
   expect(await sweepAfter(16)).toEqual({ status: 'pending', alert: null });
 });
+
+test('a reversal whose event was lost raises an alert that later events leave standing', async () => {
+  await moveWithoutEvent('cancelled_post_capture');
+  await sweepAfter(16);
+  for (const status of ['review', 'succeeded']) await cards.setStatus(reference, status);
+  expect((await topUpState(stack, reference)).alert).toMatch(/reversed/);
+});

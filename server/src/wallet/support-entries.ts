@@ -61,7 +61,10 @@ export async function recordSupportEntry(
       );
     }
     await postToLedger(tx, { ...entry, createdAt: context.now() }).catch((error: unknown) => {
-      if (!violates(error, 'wallet_transactions_one_per_reference')) throw error;
+      const taken = ['reference', 'support_reference'].some((index) =>
+        violates(error, `wallet_transactions_one_per_${index}`),
+      );
+      if (!taken) throw error;
       throw referenceTaken(`another guest's ${entry.type}`);
     });
     return { isRepeat: false, balanceMinor: balanceMinor + entry.amountMinor };

@@ -1,18 +1,18 @@
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Context } from '../context';
 import { type Executor, inTransaction } from '../db/database';
 import { walletTransactions } from '../db/schema';
 import { Refusal } from '../refusal';
 import { failTopUp } from './settle-top-up';
+import { topUpWith } from './top-up-alerts';
 
 type TopUpRow = typeof walletTransactions.$inferSelect;
 
 async function lockTopUp(db: Executor, reference: string): Promise<TopUpRow> {
-  const { type, providerRef } = walletTransactions;
   const [topUp] = await db
     .select()
     .from(walletTransactions)
-    .where(and(eq(type, 'topup'), eq(providerRef, reference)))
+    .where(topUpWith(reference))
     .for('update');
   if (!topUp) throw new Refusal('not_found', `No top-up has the reference ${reference}`);
   return topUp;

@@ -3,7 +3,7 @@ import { and, eq, isNotNull, isNull, lt } from 'drizzle-orm';
 import type { ServerContext } from '../context';
 import { walletTransactions } from '../db/schema';
 import { failTopUp } from './settle-top-up';
-import { NEEDS_REVIEW, raiseAlert } from './top-up-alerts';
+import { NEEDS_REVIEW, raiseAlert, TAKEN_BACK } from './top-up-alerts';
 
 // The life of a checkout page.
 const SWEEP_AFTER_MS = 15 * MINUTE_MS;
@@ -43,6 +43,7 @@ async function sweepOne(context: ServerContext, reference: string): Promise<void
     await raiseAlert(context, reference, NEEDS_REVIEW, stillUnexplained);
   } else if (!payment || ['failed', 'reversed', 'abandoned'].includes(payment.state)) {
     if (payment?.state === 'abandoned') await context.cards.cancelPayment(reference);
+    if (payment?.state === 'reversed') await raiseAlert(context, reference, TAKEN_BACK.reversed);
     await failTopUp(context, reference, 'The card payment was not completed');
   }
 }

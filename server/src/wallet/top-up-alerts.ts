@@ -10,7 +10,7 @@ export const TAKEN_BACK = {
   reversed: 'Charged, but since reversed at the processor',
 };
 
-/** What a credit leaves of a top-up's alert: it settles all but those about money taken back. */
+/** An alert about money taken back, which outlasts a credit and any later alert. Otherwise null. */
 export const lastingAlert = sql`case when ${inArray(walletTransactions.alert, Object.values(TAKEN_BACK))}
   then ${walletTransactions.alert} end`;
 
@@ -27,7 +27,7 @@ export async function raiseAlert(
 ): Promise<void> {
   const { rowCount } = await db
     .update(walletTransactions)
-    .set({ alert })
+    .set({ alert: sql`coalesce(${lastingAlert}, ${alert})` })
     .where(and(topUpWith(reference), onlyIf));
   if (rowCount) log.error({ reference, alert }, 'A top-up needs an operator');
 }

@@ -61,6 +61,9 @@ export const walletTransactions = pgTable(
     uniqueIndex('wallet_transactions_one_per_reference')
       .on(t.providerRef, t.type)
       .where(sql`${t.providerRef} is not null`),
+    uniqueIndex('wallet_transactions_one_per_support_reference')
+      .on(sql`lower(${t.providerRef})`, t.type)
+      .where(sql`${t.type} in ('withdrawal', 'adjustment')`),
     uniqueIndex('wallet_transactions_one_per_key')
       .on(t.profileId, t.idempotencyKey)
       .where(sql`${t.idempotencyKey} is not null`),

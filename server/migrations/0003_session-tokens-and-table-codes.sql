@@ -1,2 +1,0 @@
-ALTER TABLE "sessions" ADD COLUMN "push_token" text;--> statement-breakpoint
-ALTER TABLE "tables" ADD CONSTRAINT "tables_qr_code_has_no_outer_spaces" CHECK ("tables"."qr_code" = btrim("tables"."qr_code"));

@@ -1,0 +1,3 @@
+ALTER TABLE "sessions" ADD COLUMN "push_token" text;--> statement-breakpoint
+CREATE UNIQUE INDEX "wallet_transactions_one_per_support_reference" ON "wallet_transactions" USING btree (lower("provider_ref"),"type") WHERE "wallet_transactions"."type" in ('withdrawal', 'adjustment');--> statement-breakpoint
+ALTER TABLE "tables" ADD CONSTRAINT "tables_qr_code_has_no_outer_spaces" CHECK ("tables"."qr_code" = btrim("tables"."qr_code"));
