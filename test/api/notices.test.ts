@@ -117,6 +117,14 @@ describe('with a dead gateway', () => {
 });
 
 describe('a push token', () => {
+  test('goes when its session expires', async () => {
+    await stack.sql(`update sessions set last_used_at = '2020-01-01' where profile_id = $1`, [
+      guest.id,
+    ]);
+    await stack.runTask('prune');
+    expect(await tokenOf(guest)).toBeNull();
+  });
+
   test('goes at sign-out even if an earlier session on that phone was never ended', async () => {
     const reinstalled = await stack.signIn(guest.email);
     await registerPhone(reinstalled, 'ios', phone);

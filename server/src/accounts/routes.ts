@@ -9,7 +9,7 @@ import { networkOf } from './network';
 import { editProfile, readProfile } from './profiles';
 import { storePushToken } from './push-token';
 import { replaceAvatar } from './replace-avatar';
-import { signOut } from './sessions';
+import { endSession } from './sessions';
 import { returnFromProvider, sendToProvider } from './social-redirects';
 import { exchangeSocialCode } from './social-sign-in';
 
@@ -33,7 +33,7 @@ export function accountRoutes(
     'POST /auth/oidc/:provider/callback': ({ params, body }) =>
       returnFromProvider(context, params.provider, body),
     'POST /auth/oidc/exchange': ({ body }) => exchangeSocialCode(context, body),
-    'POST /auth/sign-out': ({ caller }) => signOut(context, caller),
+    'POST /auth/sign-out': ({ caller }) => endSession(context.db, caller.tokenHash),
 
     'GET /me': ({ caller }) => readProfile(context.db, caller.id),
     'PATCH /me': ({ caller, body }) => editProfile(context, caller.id, body),

@@ -1,8 +1,8 @@
 import type { SignedIn } from '@bluehour/core/api/accounts';
 import { DAY_MS, HOUR_MS } from '@bluehour/core/wall-time';
-import { and, eq, lt, ne, notExists } from 'drizzle-orm';
+import { and, eq, exists, lt, not, notExists, type SQL } from 'drizzle-orm';
 import type { Caller, Context } from '../context';
-import { type Executor, inTransaction } from '../db/database';
+import type { Executor } from '../db/database';
 import { gathered } from '../db/gathered';
 import { profiles, sessions } from '../db/schema';
 import { readProfile, staffVenueId } from './profiles';
@@ -53,33 +53,25 @@ export async function startSession(tx: Executor, profileId: string, now: Date): 
   return { token, profile: await readProfile(tx, profileId) };
 }
 
-export async function endSession(db: Executor, tokenHash: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
-}
-
-/** Signing out of the bar's tablet must not silence the bartender's own phone. */
-export function signOut({ db }: Context, caller: Caller): Promise<void> {
-  return inTransaction(db, async (tx) => {
-    const otherDeviceWithToken = tx
+/** A device's push token goes with its session. Another device's stays. */
+async function endSessions(db: Executor, which: SQL): Promise<void> {
+  const sessionsWhere = (condition: SQL | undefined) =>
+    db
       .select()
       .from(sessions)
-      .where(
-        and(
-          eq(sessions.profileId, caller.id),
-          eq(sessions.pushToken, profiles.pushToken),
-          ne(sessions.tokenHash, caller.tokenHash),
-        ),
-      );
-    await tx
-      .update(profiles)
-      .set({ pushToken: null, pushPlatform: null })
-      .where(and(eq(profiles.id, caller.id), notExists(otherDeviceWithToken)));
-    await endSession(tx, caller.tokenHash);
-  });
+      .where(and(eq(sessions.profileId, profiles.id), condition));
+  const keptByAnother = sessionsWhere(and(eq(sessions.pushToken, profiles.pushToken), not(which)));
+  await db
+    .update(profiles)
+    .set({ pushToken: null, pushPlatform: null })
+    .where(and(exists(sessionsWhere(which)), notExists(keptByAnother)));
+  await db.delete(sessions).where(which);
 }
 
-export async function pruneSessions({ db, now }: Context): Promise<void> {
-  await db
-    .delete(sessions)
-    .where(lt(sessions.lastUsedAt, new Date(now().getTime() - IDLE_LIMIT_MS)));
+export function endSession(db: Executor, tokenHash: string): Promise<void> {
+  return endSessions(db, eq(sessions.tokenHash, tokenHash));
+}
+
+export function pruneSessions({ db, now }: Context): Promise<void> {
+  return endSessions(db, lt(sessions.lastUsedAt, new Date(now().getTime() - IDLE_LIMIT_MS)));
 }
