@@ -81,3 +81,13 @@ test('seats and stay limit bookings, and list those that overfill the room', asy
   await office.run('venues', 'seats', venue.id, 'none');
   expect((await fridaySlots(second))[0].full).toBe(false);
 });
+
+test('a sheet that shortens the hours lists the bookings left outside them', async () => {
+  await office.sql(`update venues set name = 'Shorter Nights' where id = $1`, [venue.id]);
+  const [early] = [await book('15T18:30'), await book('15T21:00')];
+  const sheet = await office.save('venues.csv', [
+    'name,address,lat,lng,time zone,fri',
+    'Shorter Nights,1 Canal Row,48.2,16.37,Europe/Vienna,20:00-02:00',
+  ]);
+  expect(guestsIn(await office.run('venues', 'import', sheet))).toEqual([early.email]);
+});

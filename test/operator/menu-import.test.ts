@@ -146,3 +146,26 @@ test('imports at the same moment add each item once', async () => {
   expect(await categories()).toHaveLength(1);
   expect(await items()).toHaveLength(300);
 });
+
+test('a retired item returns whole through a sheet without categories', async () => {
+  await importMenu(['name,price', 'Cola,4.00']);
+  await importMenu(['name,price', 'Cola,4.00', 'Negroni,12.00']);
+  expect(await items()).toContainEqual(
+    expect.objectContaining({ id: venue.items.negroni.id, ageRestricted: true }),
+  );
+});
+
+test.each([
+  [['category,name,price,allergens', 'Beer,Pils,3,80'], /end of the price/],
+  [['name,price,notes', 'Pils,3,80'], /end of the price/],
+  [['name,size,price,description', 'Pils,0,5,4.20'], /cut off at a comma/],
+  [['name;price;options', 'Pils;4;Size: 25cl,33cl +1.00,50cl +2.50'], /between options/],
+  [['name;price;options', 'Sorbet;4;Scoops: 1,2,3'], /between options/],
+])('commas that could be read two ways are refused: %j', async (lines, cause) => {
+  expect(await office.refused(...(await wordsFor(lines)))).toMatch(cause);
+});
+
+test('a whole price may be followed by a column of numbers', async () => {
+  await importMenu(['name,price,stock', 'Pils,4,80']);
+  expect(await items()).toMatchObject([{ name: 'Pils', priceMinor: 400 }]);
+});

@@ -21,11 +21,11 @@ function wishesOf(booking: Booking): Wish[] {
   return [booking, changeOf(booking)].filter((wish) => wish !== null);
 }
 
-/** Those that start on one of these nights, or ask to, while the venue is closed. */
+/** Those that start, or ask to, while the venue is closed. With `nights`, only on those. */
 export async function bookingsOutsideHours(
   context: Context,
   venue: BookedVenue,
-  nights: string[],
+  nights?: string[],
 ): Promise<Booking[]> {
   const isShutOut = ({ startsAt }: Wish, knownNight?: string): boolean => {
     const startMs = startsAt.getTime();
@@ -33,7 +33,7 @@ export async function bookingsOutsideHours(
     // A change stores no night, and the hours that put 00:30 on the night before may be gone.
     const possibleNights = knownNight ? [knownNight] : [night, shiftDate(night, -1)];
     return (
-      possibleNights.some((each) => nights.includes(each)) &&
+      possibleNights.some((each) => nights?.includes(each) ?? true) &&
       rangesOfNight(venue, night).every(
         ({ opensAt, closesAt }) => startMs < opensAt || closesAt <= startMs,
       )

@@ -7,8 +7,6 @@ import { checkEntriesHaveOrders, checkOrders } from './check-orders';
 import { checkTopUps } from './check-top-ups';
 import type { AuditFinding, Books } from './finding';
 
-export type { AuditFinding };
-
 const CHECKS = [checkBalances, checkOrders, checkEntriesHaveOrders, checkTopUps];
 
 /** Everything about the money that does not add up. It locks nothing and changes nothing. */

@@ -4,11 +4,15 @@ import type { StoredItem } from './stored-menu';
 
 const DEFAULT_CATEGORY = 'Menu';
 
-/** For a sheet without categories: an item that is on the menu stays where it is. */
-export function categoryChooser(currentItems: StoredItem[]): (itemName: string) => string {
+/** For a sheet without categories: an item that is on the menu stays where it is, and a retired one returns there. */
+export function categoryChooser(storedItems: StoredItem[]): (itemName: string) => string {
   const categoriesByName = new Map<string, Set<string>>();
-  for (const { name, category } of currentItems) {
+  const current = new Set(
+    storedItems.filter(({ retired }) => !retired).map(({ name }) => nameKey(name)),
+  );
+  for (const { name, category, retired } of storedItems) {
     const key = nameKey(name);
+    if (retired && current.has(key)) continue;
     categoriesByName.set(key, (categoriesByName.get(key) ?? new Set<string>()).add(category));
   }
   return (itemName) => {
@@ -16,7 +20,7 @@ export function categoryChooser(currentItems: StoredItem[]): (itemName: string) 
     if (categories.length <= 1) return categories[0] ?? DEFAULT_CATEGORY;
     throw new Refusal(
       'invalid_input',
-      `"${itemName}" is on the menu under ${categories.join(' and ')}. Add a category column to say which.`,
+      `"${itemName}" is known under ${categories.join(' and ')}. Add a category column to say which.`,
     );
   };
 }

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Context } from '../context';
+import { saveInBatches, takeTurnsOn } from '../db/bulk-writes';
 import { inTransaction } from '../db/database';
 import { menuCategories, menuItems } from '../db/schema';
-import { saveInBatches, takeTurnsOn } from '../venues/bulk-edits';
 import { type ItemDraft, type MenuImport, planImport } from './plan-import';
 import { selectCategories, selectStoredItems } from './stored-menu';
 

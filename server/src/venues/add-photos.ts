@@ -1,8 +1,8 @@
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Context } from '../context';
+import { takeTurnsOn } from '../db/bulk-writes';
 import { inTransaction } from '../db/database';
 import { venuePhotos, venues } from '../db/schema';
-import { takeTurnsOn } from './bulk-edits';
 
 /**
  * Puts stored pictures at the end of the gallery, or in its place, and says how many went in.

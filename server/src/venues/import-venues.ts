@@ -9,9 +9,10 @@ import {
 } from '@bluehour/core/opening-hours';
 import { sql } from 'drizzle-orm';
 import type { Context } from '../context';
+import { saveInBatches, takeTurnsOn } from '../db/bulk-writes';
 import { inTransaction } from '../db/database';
 import { venues } from '../db/schema';
-import { applyEdit, type FieldChange, saveInBatches, takeTurnsOn } from './bulk-edits';
+import { applyEdit, type FieldChange } from './bulk-edits';
 import { nameKey } from './typed-text';
 import { isKnownZone } from './zone-time';
 

@@ -1,10 +1,10 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import type { Context } from '../context';
+import { takeTurnsOn } from '../db/bulk-writes';
 import { type Executor, inTransaction } from '../db/database';
 import { tables } from '../db/schema';
 import { Refusal } from '../refusal';
-import { takeTurnsOn } from './bulk-edits';
 import { inNaturalOrder, nameKey } from './typed-text';
 
 export type TableRow = typeof tables.$inferSelect;

@@ -1,7 +1,7 @@
 import { countOf } from '@bluehour/core/count-of';
 import type { Command } from 'commander';
 import { importMenu } from '../../menus/import-menu';
-import { listCurrentItems } from '../../menus/stored-menu';
+import { listCurrentItems, selectStoredItems } from '../../menus/stored-menu';
 import { defineCommand, defineVenueCommand } from '../define-command';
 import type { Desk } from '../desk';
 import { storePictures } from '../pictures';
@@ -24,9 +24,9 @@ function addImport(menu: Command, desk: Desk): void {
       desk.warn(sheet.notes);
       const { context, venue } = await desk.openVenue(typedVenue);
       const { db, currency } = context;
-      const currentItems = await listCurrentItems(db, venue.id);
-      const images = await checkMenuImages(desk, sheet, currentItems);
-      const drafts = readItemDrafts(sheet, { currency, currentItems, images });
+      const storedItems = await selectStoredItems(db, venue.id);
+      const images = await checkMenuImages(desk, sheet, storedItems);
+      const drafts = readItemDrafts(sheet, { currency, storedItems, images });
 
       // Pictures go first, so that no guest is sent a key with nothing behind it.
       if (!options.dryRun) await storePictures(desk, images.paths);

@@ -1,6 +1,10 @@
 import { countOf } from '@bluehour/core/count-of';
 import type { Command } from 'commander';
-import { bookingsOverCapacity, listLiveBookings } from '../../audit/affected-bookings';
+import {
+  bookingsOutsideHours,
+  bookingsOverCapacity,
+  listLiveBookings,
+} from '../../audit/affected-bookings';
 import { addVenuePhotos } from '../../venues/add-photos';
 import { setCapacity, setVenueActive } from '../../venues/edit-venue';
 import { importVenues } from '../../venues/import-venues';
@@ -28,7 +32,16 @@ function addImport(venues: Command, desk: Desk): void {
       desk.warn(sheet.notes);
       const context = await desk.open();
       const drafts = await readVenueDrafts(context, sheet);
-      desk.say(describeVenueImport(await importVenues(context, drafts, options)));
+      const imported = await importVenues(context, drafts, options);
+      desk.say(describeVenueImport(imported));
+      for (const { row, changes } of imported.changed) {
+        if (!changes.some(({ field }) => field === 'openingHours' || field === 'timeZone'))
+          continue;
+        const { venue } = await desk.openVenue(row.id);
+        const shutOut = await bookingsOutsideHours(context, { ...venue, ...row });
+        if (shutOut.length > 0)
+          desk.say(describeAffectedBookings(shutOut, `outside the new hours of ${row.name}`));
+      }
     },
   );
 }

@@ -19,6 +19,7 @@ import {
   filled,
   refuseIfProblems,
   type Sheet,
+  type SheetRow,
   watchForRepeats,
 } from './sheet';
 
@@ -30,9 +31,12 @@ const SOLD_OUT = { yes: ['x', ...AVAILABLE.no], no: AVAILABLE.yes };
 const AGE_RESTRICTED = { yes: ['x', '16+', '18+', '21+'], no: ['', '-'] };
 const TOTAL = /^((sub|grand )?totals?|sum|summe|gesamt):?$/i;
 
+const NUMBER_HEADING =
+  /\b(abv|age|amount|count|id|no|nr|order|position|qty|quantity|rank|size|sort|stock|tax|vat|volume)\b|%/i;
+
 interface MenuSources {
   currency: Currency;
-  currentItems: StoredItem[];
+  storedItems: StoredItem[];
   images: MenuImages;
 }
 
@@ -60,11 +64,24 @@ function readAvailable(cell: CellReader<MenuField>): boolean | undefined {
   return soldOut === undefined ? available : !soldOut;
 }
 
-/** In a comma file, a row that ends in an unquoted 3,80 has a price of 3 and a description of 80. */
-function readDescription(text: string, price: string, { digits }: Currency): string {
-  if (digits > 0 && /^\D*\d+$/.test(price) && /^\d\d? ?\p{Sc}?$/u.test(text))
-    refuse(`${quoted(text)} may be the end of the price. Write that with a decimal point.`);
-  return text;
+/** In a comma file, an unquoted 3,80 reads as a price of 3, with 80 in the next column. */
+function checkForSplitNumbers(
+  sheet: Sheet<MenuField>,
+  row: SheetRow<MenuField>,
+  { digits }: Currency,
+): void {
+  const cell = cellsOf(sheet, row);
+  const next = row.afterComma.priceMinor ?? '';
+  const holdsNumbers = NUMBER_HEADING.test(
+    (sheet.header.afterComma.priceMinor ?? '').replaceAll('_', ' '),
+  );
+  cell('priceMinor', (price) => {
+    if (digits > 0 && !holdsNumbers && /^\D*\d+$/.test(price) && /^\d\d? ?\p{Sc}?$/u.test(next))
+      refuse(`${quoted(next)} may be the end of the price. Write that with a decimal point.`);
+  });
+  cell('size', (size) => {
+    if (size === '0') refuse('a size of 0 looks cut off at a comma. Put quotes around it.');
+  });
 }
 
 function readDetails(
@@ -92,7 +109,7 @@ function readDetails(
 export function readItemDrafts(sheet: Sheet<MenuField>, sources: MenuSources): ItemDraft[] {
   cellsOf(sheet, sheet.header)('priceMinor', (text) => checkPriceHeading(text, sources.currency));
   const hasCategories = distinctCells(sheet, 'category').length > 0;
-  const chooseCategory = categoryChooser(sources.currentItems);
+  const chooseCategory = categoryChooser(sources.storedItems);
   // Among rows that have a category, a total gives itself away by lacking one.
   const categoryFor = (name: string): string =>
     TOTAL.test(name)
@@ -102,7 +119,7 @@ export function readItemDrafts(sheet: Sheet<MenuField>, sources: MenuSources): I
 
   const drafts = sheet.rows.map((row): Partial<ItemDraft> => {
     const cell = cellsOf(sheet, row);
-    const { size, priceMinor: price = '' } = row.cells;
+    const { size } = row.cells;
     const name = cell(
       'name',
       filled((text) => readName(size ? `${text} (${size})` : text)),
@@ -111,9 +128,8 @@ export function readItemDrafts(sheet: Sheet<MenuField>, sources: MenuSources): I
       ? cell('category', filled(readName))
       : name && cell('name', () => categoryFor(name));
     if (name && category) noteRepeat(row.line, nameKey(category, name), quoted(name));
-    const description = cell('description', (text) =>
-      readDescription(text, price, sources.currency),
-    );
+    checkForSplitNumbers(sheet, row, sources.currency);
+    const description = cell('description', String);
     return { category, name, description, ...readDetails(cell, sources) };
   });
   refuseIfProblems(sheet);

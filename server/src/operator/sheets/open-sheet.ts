@@ -85,8 +85,11 @@ export async function openSheet<Field extends string>(
     refuse(`${path} has more than the limit of ${countOf(MAX_SHEET_ROWS, 'row')}.`);
 
   const byField = (line: number, cells: string[]): SheetRow<Field> => {
-    const row: SheetRow<Field> = { line, cells: {} };
-    for (const [field, place] of places) row.cells[field] = cells[place] ?? '';
+    const row: SheetRow<Field> = { line, cells: {}, afterComma: {} };
+    for (const [field, place] of places) {
+      row.cells[field] = cells[place] ?? '';
+      if (separator === ',') row.afterComma[field] = cells[place + 1];
+    }
     return row;
   };
   const rows: SheetRow<Field>[] = [];

@@ -6,6 +6,8 @@ export interface SheetRow<Field extends string> {
   line: number;
   /** A column that the sheet lacks is undefined; a blank cell is ''. */
   cells: Partial<Record<Field, string>>;
+  /** In a comma file, the cell that follows each. */
+  afterComma: Partial<Record<Field, string>>;
 }
 
 export interface Problem {

@@ -18,6 +18,7 @@ interface TypedTime {
   clock: 12 | 24 | null;
   /** Written out in full, like "11:00". */
   isFull: boolean;
+  hasMinutes?: boolean;
 }
 
 function readTime(text: string): TypedTime | null {
@@ -36,6 +37,7 @@ function readTime(text: string): TypedTime | null {
   return {
     time: at(hour),
     clock: hour > 12 || figures.startsWith('0') ? 24 : null,
+    hasMinutes: minutes !== undefined,
     isFull: figures.length === 2 && minutes !== undefined,
   };
 }
@@ -48,12 +50,26 @@ function readRange(text: string): HoursPair {
     (open.clock && close.clock) ||
     [open.clock, close.clock].includes(24) ||
     (open.isFull && close.isFull);
-  if (!isClear) {
+  // "6-02:00" would be twenty hours, where a bar most likely means eight.
+  const hasBareHour = [open, close].some(({ clock, hasMinutes }) => !clock && !hasMinutes);
+  const [from, to] = [parseInt(open.time, 10), parseInt(close.time, 10)];
+  if (!isClear || (hasBareHour && to < from && to + 24 - from > 12)) {
     refuse(
       `${quoted(text)} is ambiguous: morning or evening? Write both times as in 18:00-02:00 or 6pm-2am.`,
     );
   }
   return [open.time, close.time];
+}
+
+/** "17:00-24:00, 00:00-01:00" is one night, 17:00-01:00. */
+function joinAtMidnight(pairs: HoursPair[]): HoursPair[] {
+  const joined: HoursPair[] = [];
+  for (const [open, close] of pairs) {
+    const last = joined.at(-1);
+    if (last && open === '00:00' && /^(00|24):00$/.test(last[1])) last[1] = close;
+    else joined.push([open, close]);
+  }
+  return joined;
 }
 
 /** "18:00 – 2:00", "6pm-2am" or "12:00-15:00, 18:00-02:00". "closed" is an empty list. */
@@ -66,7 +82,16 @@ export function readHours(typed: string): HoursPair[] {
   if (CLOSED.test(text)) return [];
   if (ALL_DAY.test(text)) return [['00:00', '00:00']];
   const ranges = text.split(BETWEEN_RANGES).filter((range) => range.trim());
-  return (ranges.length > 0 ? ranges : [typed]).map((range) => readRange(range.trim()));
+  const pairs = joinAtMidnight(
+    (ranges.length > 0 ? ranges : [typed]).map((range) => readRange(range.trim())),
+  );
+  const [smallHour] =
+    pairs.find(([open], at) => open < '06:00' && at > 0 && open < pairs[at - 1]![0]) ?? [];
+  if (smallHour)
+    refuse(
+      `${quoted(typed)} is ambiguous: is ${smallHour} on this day or the next? Write it first, under the day on which it starts.`,
+    );
+  return pairs;
 }
 
 export function writeHours(hours: DayHours | undefined): string {

@@ -15,6 +15,8 @@ const BETWEEN_OPTIONS = /\||(?<!\d),|,(?!\d)/;
 const PRICED_OPTION = /^(.*?)(?:\( ?\+([^+]*\d[^+]*)\)|\+([^+]*\d[^+]*))$/;
 const ENDS_LIKE_A_PRICE = /\p{Sc}|\d[.,]\d\d\)?$|\d ?[A-Z]{3}\)?$| [-−] ?[\d.,]+$/u;
 
+const RUNS_TOGETHER = /\+ ?\d|\d,\d+,\d/;
+
 type Option = OptionGroup['options'][number];
 
 function readOwnName(masked: string, within: string): string {
@@ -40,6 +42,10 @@ function readOption(masked: string, currency: Currency): Option {
       `${quoted(unmask(masked))} is ambiguous. Put + before an extra charge, or quotes around a name.`,
     );
   }
+  if (RUNS_TOGETHER.test(label))
+    refuse(
+      `${quoted(unmask(masked))} is ambiguous. Put a comma and a space between options, or quotes around a name.`,
+    );
   const priceMinor = price ? readPrice(unmask(price).trim(), currency) : 0;
   if (priceMinor >= LIMITS.amountMinor) refuse(`${quoted(unmask(masked))} costs too much`);
   return { name: readOwnName(label, masked), priceMinor };
@@ -79,7 +85,7 @@ export function readOptionGroups(cell: string, currency: Currency): OptionGroup[
 
 export function writeOptionGroups(groups: OptionGroup[], currency: Currency): string {
   const writeOption = ({ name, priceMinor }: Option): string =>
-    writeName(name, { alwaysQuote: ENDS_LIKE_A_PRICE.test(name) }) +
+    writeName(name, { alwaysQuote: ENDS_LIKE_A_PRICE.test(name) || RUNS_TOGETHER.test(name) }) +
     (priceMinor > 0 ? ` +${toDecimalText(priceMinor, currency)}` : '');
   const writeGroup = ({ name, min, max, options }: OptionGroup): string => {
     const count = min === max ? `${max}` : `${min}-${max}`;
