@@ -1,6 +1,6 @@
 import { isIPv4 } from 'node:net';
 import { networkInterfaces } from 'node:os';
-import { SetupError } from './postgres';
+import { SetupError } from './setup-error';
 
 export const PORTS = { api: 4000, devServices: 4001, app: 8081 };
 

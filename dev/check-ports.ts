@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { PORTS } from './addresses';
-import { SetupError } from './postgres';
+import { SetupError } from './setup-error';
 
 /** Before anything starts, so that the developer gets one message and not three crashes. */
 export async function assertCanListen(address: string): Promise<void> {

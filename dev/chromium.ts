@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 import { type Browser, chromium } from '@playwright/test';
-import { SetupError } from './postgres';
+import { SetupError } from './setup-error';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const NO_CALLS_HOME = [

@@ -1,13 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import pg from 'pg';
+import { SetupError } from './setup-error';
 
 const DEFAULT_URL = 'postgres://postgres:postgres@localhost:5432/bluehour_dev';
-
-/** Something that the developer has to start, set or grant. Its message is the whole story. */
-export class SetupError extends Error {
-  override stack = this.message;
-}
 
 /** From the environment or `.env`. Tests and benchmarks use its server, but databases of their own. */
 function devDatabaseUrl(): string {

@@ -44,11 +44,18 @@ export function startExpo({ onLan, host, api, devServices, staffApp }: Addresses
   });
   const exited = once(expo, 'exit');
 
-  // Its start-up chatter is dropped. What comes later is the app's own log.
-  const output = expo.stdout!.resume();
+  // Its start-up chatter is shown only if the app does not compile. What comes later is the app's log.
+  const output = expo.stdout!;
+  let chatter = '';
+  const keep = (chunk: Buffer): void => void (chatter += chunk);
+  output.on('data', keep);
   const bundled = warmWebBundle(staffApp)
     .catch(() => false)
-    .finally(() => output.pipe(process.stdout));
+    .then((compiles) => {
+      if (!compiles) process.stdout.write(chatter);
+      output.off('data', keep).pipe(process.stdout);
+      return compiles;
+    });
 
   return {
     bundled,

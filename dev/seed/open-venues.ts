@@ -9,6 +9,7 @@ import {
   venues,
 } from '@bluehour/server/db/schema/index';
 import { eq } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { seededRandom } from '../artwork/drawing';
 import type { MenuContent } from './content/menus';
 import { DEMO_TABLE, DEMO_VENUE, type VenueContent, VENUES } from './content/venues';
@@ -33,6 +34,16 @@ export async function openVenues(context: Context): Promise<void> {
   }
 }
 
+/** Node may use an old name, such as Asia/Calcutta, that PostgreSQL lacks. Then one with the same time serves. */
+async function ownTimeZone(db: Executor): Promise<string> {
+  const own = Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const { rows } = await db.execute<{ name: string }>(sql`
+    select name from pg_timezone_names
+    where utc_offset = make_interval(mins => ${-new Date().getTimezoneOffset() || 0}) and public.is_time_zone(name)
+    order by name = ${own} desc, name limit 1`);
+  return rows[0]?.name ?? 'UTC';
+}
+
 async function insertVenue(
   db: Executor,
   { scene, menu, ...columns }: VenueContent,
@@ -45,7 +56,7 @@ async function insertVenue(
     id: venueId,
     lat: near(TOWN_CENTRE.lat),
     lng: near(TOWN_CENTRE.lng),
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    timeZone: await ownTimeZone(db),
     coverKey: await commissionPicture(db, `${scene}.0`),
   });
   for (const variant of GALLERY_VARIANTS) {

@@ -71,7 +71,6 @@ export function createCardProcessor(options: { url: string; webhookUrl: string; 
   };
 
   const router = Router().use(hangUpWhileDown(cards));
-  router.get('/health', (_request, response) => response.send('health is good'));
   router.use('/payments', apiRoutes(payments, cards));
   router.use('/payment_link', checkoutRoutes(payments));
 

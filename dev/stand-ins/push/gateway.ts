@@ -18,6 +18,7 @@ export interface PushNotice extends NoticeContent {
 export interface PushGateway {
   /** What reached a device, oldest first. */
   notices: PushNotice[];
+  deliveredCount: number;
   /** Tokens of devices that no longer have the app. */
   unregistered: Set<string>;
   down: boolean;
@@ -38,7 +39,12 @@ const refuseRequest: ErrorRequestHandler = (_error, _request, response, _next) =
 
 /** gorush with `core.sync` on, so that the reply lists the deliveries that failed. */
 export function createPushGateway(onNotice: (notice: PushNotice) => void) {
-  const push: PushGateway = { notices: [], unregistered: new Set(), down: false };
+  const push: PushGateway = {
+    notices: [],
+    deliveredCount: 0,
+    unregistered: new Set(),
+    down: false,
+  };
 
   function send(notification: GorushNotification): { counts: number; logs: object[] } {
     const platform = PLATFORMS.find(({ code }) => code === notification.platform);
@@ -56,6 +62,7 @@ export function createPushGateway(onNotice: (notice: PushNotice) => void) {
       } else {
         const notice = { token, platform: platform.name, ...result.content };
         pushBounded(push.notices, notice, MAX_NOTICES);
+        push.deliveredCount++;
         onNotice(notice);
       }
     }
@@ -63,7 +70,6 @@ export function createPushGateway(onNotice: (notice: PushNotice) => void) {
   }
 
   const router = Router().use(hangUpWhileDown(push));
-  router.get('/healthz', (_request, response) => response.end());
   router.post('/api/push', express.json(), (request, response) => {
     const results = requestSchema.parse(request.body).notifications.map(send);
     response.json({
