@@ -8,8 +8,7 @@ import {
   venuePhotos,
   venues,
 } from '@bluehour/server/db/schema/index';
-import { eq } from 'drizzle-orm';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { seededRandom } from '../artwork/drawing';
 import type { MenuContent } from './content/menus';
 import { DEMO_TABLE, DEMO_VENUE, type VenueContent, VENUES } from './content/venues';
